@@ -1,0 +1,77 @@
+import js from "@eslint/js";
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const TESTS = ["**/*.test.js", "**/testing/**"];
+const REACT_NATIVE = "^(react-native|expo|@expo|@react-native|@react-navigation)";
+
+const folders = (...names) => `^\\..*/(${names.join("|")})/`;
+
+function forbidImports(files, message, ...regexes) {
+	const patterns = regexes.map((regex) => ({ regex, message }));
+	return { files, ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+export default defineConfig([
+	globalIgnores([
+		"frontend/{dist,.expo,android,ios}/",
+		"{data,demo-data,test-results,playwright-report}/",
+	]),
+	js.configs.recommended,
+	{
+		files: ["frontend/**/*.js"],
+		extends: [expo],
+		settings: { "import/ignore": ["node_modules"] },
+		rules: {
+			// These are the React Compiler's demands, and the app is not built with it.
+			"react-hooks/incompatible-library": "off",
+			"react-hooks/preserve-manual-memoization": "off",
+			"react/no-unescaped-entities": "off",
+		},
+	},
+	{ ignores: ["frontend/**/*.js", "rules/**"], languageOptions: { globals: globals.node } },
+	{ files: ["rules/**"], languageOptions: { globals: globals["shared-node-browser"] } },
+	{ files: TESTS, languageOptions: { globals: globals.node } },
+	{
+		files: TESTS.map((pattern) => `frontend/${pattern}`),
+		languageOptions: { globals: globals.jest },
+	},
+	// Functions handed to page.evaluate run in the browser.
+	{ files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+	{
+		rules: {
+			eqeqeq: ["error", "smart"],
+			"no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+			"no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+			"no-var": "error",
+			"prefer-const": "error",
+		},
+	},
+	forbidImports(
+		["rules/**"],
+		"Both sides import rules/, so it depends on neither.",
+		folders("backend", "frontend"),
+		"^node:",
+		REACT_NATIVE,
+	),
+	forbidImports(["backend/**"], "Put shared code in rules/.", folders("frontend")),
+	forbidImports(
+		["backend/{services,models}/**"],
+		"Services and models know nothing of HTTP.",
+		folders("routes", "controllers", "frontend"),
+		"^express$",
+	),
+	forbidImports(["frontend/**"], "Put shared code in rules/.", folders("backend")),
+	forbidImports(
+		["frontend/services/**"],
+		"Screens import services, not the other way round.",
+		folders("screens", "components", "navigation", "backend"),
+	),
+	forbidImports(
+		["frontend/store/**"],
+		"The store runs in plain Node, without screens or React Native.",
+		folders("screens", "components", "navigation", "backend"),
+		REACT_NATIVE,
+	),
+]);

@@ -1,0 +1,3 @@
+import { buildWebAppIfStale } from "./web/build.js";
+
+await buildWebAppIfStale();
