@@ -1,0 +1,69 @@
+import * as ImagePicker from "expo-image-picker";
+import { Linking, Platform } from "react-native";
+import { newId } from "./ids";
+import { photoShelf } from "./photoShelf";
+import { withJpegCopy } from "./jpegCopy";
+
+const LONGEST_SIDE = 2000;
+const QUALITY = 0.8;
+const PICKER_OPTIONS = { mediaTypes: ["images"], quality: 1 };
+
+export const openDeviceSettings = Platform.OS === "web" ? null : () => Linking.openSettings();
+
+function shrunkSize({ width, height }) {
+	const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height));
+	const scaled = (side) => Math.max(1, Math.round(side * scale));
+	return { width: scaled(width), height: scaled(height) };
+}
+
+async function shelve(asset) {
+	const id = newId();
+	let wasRead = false;
+	try {
+		await withJpegCopy(asset.uri, { sizeFor: shrunkSize, quality: QUALITY }, (uri) => {
+			wasRead = true;
+			return photoShelf.keep(id, uri);
+		});
+	} catch (cause) {
+		const message = wasRead
+			? "The photo could not be stored. Free some space on this device and try again."
+			: `${asset.fileName ?? "That photo"} could not be read as a picture. Choose a JPEG or PNG.`;
+		throw new Error(message, { cause });
+	}
+	return { id, uri: await photoShelf.uri(id) };
+}
+
+// One at a time, as each decoded photo takes about 50 MB. Keeps all of them or none.
+async function shelveAll(assets) {
+	const photos = [];
+	try {
+		for (const asset of assets) photos.push(await shelve(asset));
+	} catch (error) {
+		await Promise.all(photos.map(({ id }) => photoShelf.discard(id)));
+		throw error;
+	}
+	return photos;
+}
+
+// The system's photo library picker needs no permission: it hands over only what was chosen.
+const openLibrary = (limit) =>
+	ImagePicker.launchImageLibraryAsync({
+		...PICKER_OPTIONS,
+		allowsMultipleSelection: limit > 1,
+		selectionLimit: limit,
+	});
+
+// `leftOut` counts photos chosen beyond the limit, which a browser's file dialog cannot enforce.
+export async function pickPhotos({ source, limit = 1 }) {
+	const nothing = { photos: [], denied: false, leftOut: 0 };
+	if (limit < 1) return nothing;
+	if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+		return { ...nothing, denied: true };
+	}
+	const { canceled, assets } = await (source === "camera"
+		? ImagePicker.launchCameraAsync({ ...PICKER_OPTIONS, cameraType: "back" })
+		: openLibrary(limit));
+	if (canceled) return nothing;
+	const photos = await shelveAll(assets.slice(0, limit));
+	return { photos, denied: false, leftOut: assets.length - photos.length };
+}
