@@ -1,0 +1,18 @@
+// Rows that exist once per day, person or station take their id from what they stand for, so a
+// device with no network knows it. Changing a formula here orphans stored rows.
+import { v5 } from "uuid";
+
+const NAMESPACE = "7b0e5c1e-3f52-4a8b-9c57-6d1f0a2e84b3";
+
+const derive = (...parts) => v5(parts.join(":"), NAMESPACE);
+
+// kind is scheduleEntries, rollCalls or vanAssignments.
+export const dayRowId = (kind, date, employeeId) => derive(kind, date, employeeId);
+
+export const threadIdOf = (orgId, { kind, date, memberIds = [] }) =>
+	derive("threads", orgId, kind, date ?? "", ...[...memberIds].sort());
+
+export const messageIdOf = (senderId, clientId) => derive("messages", senderId, clientId);
+
+// For a record that the server computes: the dashboard, a leaderboard, a driver's usual vans.
+export const summaryId = (kind, ...keys) => derive(kind, ...keys);

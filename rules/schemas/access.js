@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { ROLES } from "../abilities.js";
+import { email, flag, id, oneOf, orBlank, personName, requiredText, text } from "./fields.js";
+
+const BCRYPT_BYTES = 72;
+
+function isTimeZone(timeZone) {
+	try {
+		new Intl.DateTimeFormat("en-US", { timeZone });
+		return /^[A-Za-z]/.test(timeZone);
+	} catch {
+		return false;
+	}
+}
+
+const timeZone = requiredText(64, "Choose a time zone").refine(
+	isTimeZone,
+	"Choose a time zone, such as America/New_York",
+);
+
+export const givenPassword = z
+	.string({ error: "Enter your password" })
+	.min(1, "Enter your password")
+	.max(1000, "That is too long to be a password");
+
+export const newPassword = z
+	.string({ error: "Choose a password" })
+	.min(8, "Use at least 8 characters")
+	.refine(
+		(password) => new TextEncoder().encode(password).length <= BCRYPT_BYTES,
+		`Use at most ${BCRYPT_BYTES} bytes, which is ${BCRYPT_BYTES} plain letters`,
+	);
+
+export const newOrganisationSchema = z.object({
+	name: requiredText(120, "Enter the business name"),
+	timeZone,
+	fullName: personName(),
+	email: email(),
+	password: newPassword,
+	setupCode: text(64).optional(),
+});
+
+export const organisationSchema = z.object({
+	name: newOrganisationSchema.shape.name,
+	timeZone,
+	weekStartsOn: z.literal([0, 1, 2, 3, 4, 5, 6], { error: "Give 0 (Sunday) to 6 (Saturday)" }),
+	dispatchersOverride: flag(),
+});
+
+export const signInSchema = z.object({ email: email(), password: givenPassword });
+
+export const codeSchema = z.object({
+	code: requiredText(64, "Enter the code"),
+	email: email(),
+	password: newPassword,
+});
+
+export const inviteSchema = z.object({
+	email: email(),
+	role: oneOf(ROLES),
+	employeeId: orBlank(id()),
+	fullName: orBlank(personName()),
+});
+
+export const accountChangeSchema = z.object({ role: oneOf(ROLES), active: flag() }).partial();

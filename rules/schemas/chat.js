@@ -1,0 +1,31 @@
+import { z } from "zod";
+import { date, id, oneOf, orBlank, photoUrl, text } from "./fields.js";
+
+export const MESSAGE_LENGTH = 4000;
+
+export const threadSchema = z
+	.object({
+		kind: oneOf(["direct", "rollCall"]),
+		memberIds: z.array(id()).max(20, "A direct thread holds at most 20 people").optional(),
+		date: date().optional(),
+	})
+	.refine(({ kind, memberIds }) => kind !== "direct" || memberIds?.length > 0, {
+		path: ["memberIds"],
+		error: "Choose who to write to",
+	})
+	.refine((thread) => thread.kind !== "rollCall" || thread.date, {
+		path: ["date"],
+		error: "Give the roll call's date",
+	});
+
+export const messageSchema = z
+	.object({
+		clientId: id(),
+		threadId: id(),
+		text: text(MESSAGE_LENGTH).optional(),
+		photoUrl: orBlank(photoUrl()),
+	})
+	.refine((message) => message.text || message.photoUrl, {
+		path: ["text"],
+		error: "Write a message",
+	});
