@@ -1,0 +1,21 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createClient } from "../store/client.js";
+import { newId } from "./device/ids";
+import { photoShelf } from "./device/photoShelf";
+import { builtInServer } from "./device/serverAddress";
+import { vault } from "./device/vault";
+import { onWake } from "./device/wake";
+import { openHttp } from "./http.js";
+import { openSocket } from "./socket.js";
+
+export const createAppClient = () =>
+	createClient({
+		storage: AsyncStorage,
+		vault,
+		photoShelf,
+		newId,
+		onWake,
+		builtInServer,
+		openHttp,
+		openSocket,
+	});

@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto";
+
+export function memoryStorage(items = new Map()) {
+	return {
+		items,
+		getItem: async (key) => items.get(key) ?? null,
+		setItem: async (key, value) => void items.set(key, value),
+		removeItem: async (key) => void items.delete(key),
+		getAllKeys: async () => [...items.keys()],
+	};
+}
+
+// A device's services in memory. A second client on the same one is a restart, or another tab.
+export function memoryDevice(server) {
+	const secrets = memoryStorage();
+	const photos = new Map();
+	const wakers = new Set();
+	return {
+		builtInServer: server,
+		newId: randomUUID,
+		storage: memoryStorage(),
+		secrets,
+		vault: { read: secrets.getItem, write: secrets.setItem, erase: secrets.removeItem },
+		photos,
+		photoShelf: {
+			formPart: async (id) => photos.get(id) ?? null,
+			discard: async (id) => void photos.delete(id),
+		},
+		onWake(listener) {
+			wakers.add(listener);
+			return () => wakers.delete(listener);
+		},
+		wake: () => wakers.forEach((listener) => listener()),
+	};
+}
