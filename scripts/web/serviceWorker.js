@@ -12,6 +12,14 @@ export async function writeServiceWorker(folder) {
 		maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
 		navigateFallback: "/index.html",
 		navigateFallbackAllowlist: [/^\/app(\/|\?|$)/],
+		importScripts: ["/keepEarlierReleases.js"],
+		runtimeCaching: [
+			{
+				urlPattern: /\/_expo\//,
+				handler: "CacheFirst",
+				options: { cacheName: "earlier-releases" },
+			},
+		],
 		inlineWorkboxRuntime: true,
 		sourcemap: false,
 		clientsClaim: true,

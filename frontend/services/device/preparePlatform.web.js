@@ -1,16 +1,37 @@
-const UPDATE_CHECK_MS = 60 * 60 * 1000;
+import { config } from "zod";
 
-async function installOfflineCopy() {
-	const registration = await navigator.serviceWorker.register("/sw.js");
+const RELEASE_CHECK_MS = 60 * 60 * 1000;
+
+// zod would otherwise try eval, which the content policy forbids.
+config({ jitless: true });
+
+// A page that someone has touched may hold typed text, so it keeps its release until a reload.
+function reloadForNewReleaseUntilTouched(workers) {
+	const untouched = new AbortController();
+	const options = { capture: true, signal: untouched.signal };
+	for (const event of ["pointerdown", "keydown", "input"]) {
+		window.addEventListener(event, () => untouched.abort(), options);
+	}
+	workers.addEventListener("controllerchange", () => location.reload(), options);
+}
+
+async function installOfflineCopy(workers) {
+	await workers.register("/sw.js");
+	const registration = await workers.ready;
 	// A dispatcher's tab stays open for days, and browsers look for a new worker only on a load.
+	// With no network the check fails, and the next one makes up for it.
 	const checkForRelease = () => registration.update().catch(() => {});
-	setInterval(checkForRelease, UPDATE_CHECK_MS);
+	setInterval(checkForRelease, RELEASE_CHECK_MS);
 	window.addEventListener("focus", checkForRelease);
 }
 
 // Browsers offer service workers on https and localhost only.
-if (!__DEV__ && "serviceWorker" in navigator) {
+const workers = navigator.serviceWorker;
+if (workers && !__DEV__) {
+	if (workers.controller) reloadForNewReleaseUntilTouched(workers);
 	window.addEventListener("load", () =>
-		installOfflineCopy().catch((error) => console.warn("The app will not open offline.", error)),
+		installOfflineCopy(workers).catch((error) =>
+			console.warn("The app will not open offline.", error),
+		),
 	);
 }
