@@ -1,5 +1,14 @@
+import { withEntitlementsPlist } from "expo/config-plugins.js";
+
 const BLUE = "#1A6BFF";
 const APP_ID = "app.stationops.mobile";
+
+// Reminders are scheduled on the phone, so the app has no use for remote push.
+const withoutRemotePush = (config) =>
+	withEntitlementsPlist(config, (mod) => {
+		delete mod.modResults["aps-environment"];
+		return mod;
+	});
 
 export default {
 	name: "Station Ops",
@@ -29,6 +38,8 @@ export default {
 	},
 	web: { output: "single", favicon: "./assets/favicon.png" },
 	plugins: [
+		// Listed first so that it runs last.
+		withoutRemotePush,
 		[
 			"expo-image-picker",
 			{

@@ -6,8 +6,6 @@ export async function writeServiceWorker(folder) {
 		swDest: path.join(folder, "sw.js"),
 		globDirectory: folder,
 		globPatterns: ["**/*"],
-		// The default leaves out node_modules, which is in the path of the icon font.
-		globIgnores: [],
 		dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
 		maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
 		navigateFallback: "/index.html",

@@ -45,13 +45,20 @@ async function shelveAll(assets) {
 	return photos;
 }
 
+const failWith = (message) => (cause) => Promise.reject(new Error(message, { cause }));
+
+const openCamera = () =>
+	ImagePicker.launchCameraAsync({ ...PICKER_OPTIONS, cameraType: "back" }).catch(
+		failWith("The camera could not take a photo. Choose one from your library instead."),
+	);
+
 // The system's photo library picker needs no permission: it hands over only what was chosen.
 const openLibrary = (limit) =>
 	ImagePicker.launchImageLibraryAsync({
 		...PICKER_OPTIONS,
 		allowsMultipleSelection: limit > 1,
 		selectionLimit: limit,
-	});
+	}).catch(failWith("That file could not be read as a picture. Choose a JPEG or PNG."));
 
 // `leftOut` counts photos chosen beyond the limit, which a browser's file dialog cannot enforce.
 export async function pickPhotos({ source, limit = 1 }) {
@@ -60,9 +67,7 @@ export async function pickPhotos({ source, limit = 1 }) {
 	if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
 		return { ...nothing, denied: true };
 	}
-	const { canceled, assets } = await (source === "camera"
-		? ImagePicker.launchCameraAsync({ ...PICKER_OPTIONS, cameraType: "back" })
-		: openLibrary(limit));
+	const { canceled, assets } = await (source === "camera" ? openCamera() : openLibrary(limit));
 	if (canceled) return nothing;
 	const photos = await shelveAll(assets.slice(0, limit));
 	return { photos, denied: false, leftOut: assets.length - photos.length };

@@ -82,3 +82,8 @@ test("a refused camera is told apart from a cancelled one", async () => {
 	ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 	expect(await pickPhotos({ source: "camera" })).toMatchObject({ photos: [], denied: false });
 });
+
+test("a file that the picker itself refuses gets a plain message", async () => {
+	ImagePicker.launchImageLibraryAsync.mockRejectedValue(new Error("Unsupported file type"));
+	await expect(pickPhotos({ source: "library" })).rejects.toThrow("Choose a JPEG or PNG");
+});
