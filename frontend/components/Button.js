@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { ActivityIndicator, Animated, StyleSheet, View } from "react-native";
+import { inkOf, radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../theme/index.js";
+import { isWeb } from "../utils/platform.js";
+import { Icon } from "./Icon.js";
+import { Touchable } from "./Touchable.js";
+import { Txt } from "./Txt.js";
+
+const INKS = { filled: "onFill", outlined: "text", destructive: "red", quiet: "blue" };
+
+export function Button({ label, icon, variant = "filled", small, busy, onPress, style, ...rest }) {
+	const styles = useStyles();
+	const colors = usePalette();
+	const [scale] = useState(() => new Animated.Value(1));
+	const springTo = (toValue) =>
+		Animated.spring(scale, { toValue, speed: 40, useNativeDriver: !isWeb }).start();
+	const ink = INKS[variant];
+
+	return (
+		<Animated.View style={[style, { transform: [{ scale }] }]}>
+			<Touchable
+				label={label}
+				aria-busy={busy}
+				onPress={() => !busy && onPress()}
+				onPressIn={() => springTo(0.96)}
+				onPressOut={() => springTo(1)}
+				style={[styles.button, small && styles.small, styles[variant]]}
+				hoverStyle={styles[`${variant}Hover`]}
+				{...rest}
+			>
+				<View style={[styles.content, busy && styles.hidden]}>
+					{icon && <Icon name={icon} tone={ink} size={18} />}
+					<Txt variant="strong" tone={ink} center style={styles.label}>
+						{label}
+					</Txt>
+				</View>
+				{busy && (
+					<ActivityIndicator
+						aria-hidden
+						color={inkOf(colors, ink)}
+						style={StyleSheet.absoluteFill}
+					/>
+				)}
+			</Touchable>
+		</Animated.View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	button: {
+		minHeight: 52,
+		paddingHorizontal: space.xl,
+		paddingVertical: space.sm,
+		justifyContent: "center",
+		borderRadius: radius.button,
+		borderWidth: 1,
+		borderColor: "transparent",
+		outlineOffset: 2,
+	},
+	small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, borderRadius: radius.field },
+	content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.sm },
+	label: { flexShrink: 1 },
+	hidden: { opacity: 0 },
+	filled: { backgroundColor: colors.fill },
+	filledHover: { backgroundColor: colors.fillHover },
+	outlined: { backgroundColor: colors.card, borderColor: colors.outline },
+	outlinedHover: { backgroundColor: colors.inset },
+	destructive: { backgroundColor: colors.tones.red.tint, borderColor: colors.tones.red.edge },
+	destructiveHover: { borderColor: colors.tones.red.ink },
+}));

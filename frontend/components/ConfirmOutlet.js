@@ -1,0 +1,41 @@
+import { useContext, useEffect, useId } from "react";
+import { QuestionContext } from "../context/ConfirmContext.js";
+import { Button } from "./Button.js";
+import { SheetFrame } from "./SheetFrame.js";
+import { Txt } from "./Txt.js";
+
+// iOS shows a second modal only from inside the first, so the root and every open sheet
+// hold an outlet, and the newest one asks the question.
+export function ConfirmOutlet() {
+	const id = useId();
+	const { question, topOutlet, addOutlet } = useContext(QuestionContext);
+	useEffect(() => addOutlet(id), [addOutlet, id]);
+	if (!question || topOutlet !== id) return null;
+
+	const {
+		title,
+		text,
+		confirmLabel = "Continue",
+		cancelLabel = "Cancel",
+		destructive,
+		answer,
+	} = question;
+	return (
+		<SheetFrame
+			title={title}
+			onClose={() => answer(false)}
+			footer={
+				<>
+					<Button
+						label={confirmLabel}
+						variant={destructive ? "destructive" : "filled"}
+						onPress={() => answer(true)}
+					/>
+					<Button label={cancelLabel} variant="outlined" onPress={() => answer(false)} />
+				</>
+			}
+		>
+			{Boolean(text) && <Txt tone="quiet">{text}</Txt>}
+		</SheetFrame>
+	);
+}

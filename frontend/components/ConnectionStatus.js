@@ -1,0 +1,74 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { ActivityIndicator, View } from "react-native";
+import { useClient, useConnection } from "../store/hooks.js";
+import { radius, space, themedStyles, usePalette } from "../theme/index.js";
+import { plural } from "../utils/words.js";
+import { Column, Row } from "./Layout.js";
+import { Notice } from "./Notice.js";
+import { Txt } from "./Txt.js";
+
+const UNSENT_SCREEN = "UnsentChanges";
+
+export function SyncSpinner() {
+	const colors = usePalette();
+	const { syncing } = useConnection();
+	return syncing ? <ActivityIndicator aria-label="Syncing" size={14} color={colors.quiet} /> : null;
+}
+
+export function StatusLine({ caption }) {
+	const styles = useStyles();
+	const { live, syncing, waiting } = useConnection();
+	const state = live ? "Live" : syncing ? "Connecting" : "Offline";
+	return (
+		<Row gap="xs">
+			<View style={[styles.dot, live && styles.live]} />
+			<Txt variant="caption" numberOfLines={1} style={styles.words}>
+				{[state, waiting > 0 && `${waiting} waiting`, caption].filter(Boolean).join(" · ")}
+			</Txt>
+			<SyncSpinner />
+		</Row>
+	);
+}
+
+export function ConnectionNotices() {
+	const styles = useStyles();
+	const client = useClient();
+	const navigation = useNavigation();
+	const route = useRoute();
+	const { slow, error, refused } = useConnection();
+	const showsRefused = refused > 0 && route.name !== UNSENT_SCREEN;
+	if (!slow && !error && !showsRefused) return null;
+
+	return (
+		<Column gap="sm" style={styles.notices}>
+			{Boolean(slow || error) && (
+				<Notice
+					tone="amber"
+					icon="cloud-offline-outline"
+					text={`${error ? "Can't reach the server." : "The server is slow to answer."} Showing what this device has saved.`}
+					action={{ label: "Retry", onPress: () => client.refresh() }}
+				/>
+			)}
+			{showsRefused && (
+				<Notice
+					tone="red"
+					text={`${plural(refused, "change")} could not be saved.`}
+					action={{ label: "Review", onPress: () => navigation.navigate(UNSENT_SCREEN) }}
+				/>
+			)}
+		</Column>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	dot: {
+		width: 8,
+		height: 8,
+		marginRight: space.xxs,
+		borderRadius: radius.pill,
+		backgroundColor: colors.tones.amber.ink,
+	},
+	live: { backgroundColor: colors.tones.green.ink },
+	words: { flexShrink: 1 },
+	notices: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+}));

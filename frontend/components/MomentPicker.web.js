@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { unstable_createElement as createElement, View } from "react-native";
+import { space, themedStyles } from "../theme/index.js";
+import { useFieldStyles } from "./Input.js";
+
+const LATEST_DATE = "9999-12-31";
+
+export function MomentPicker({
+	mode,
+	label,
+	value,
+	onChange,
+	onBlur,
+	min,
+	max,
+	invalid,
+	disabled,
+	style,
+	children,
+}) {
+	const field = useFieldStyles();
+	const styles = useStyles();
+	const [focused, setFocused] = useState(false);
+
+	// With children, the browser's input lies invisible over them and only opens its picker.
+	const input = createElement("input", {
+		type: mode,
+		"aria-label": label,
+		"aria-invalid": invalid,
+		value: value ?? "",
+		min,
+		max: max ?? (mode === "date" ? LATEST_DATE : undefined),
+		disabled,
+		onChange: (event) => onChange(event.target.value || null),
+		onClick: children ? (event) => event.target.showPicker() : undefined,
+		onFocus: () => setFocused(true),
+		onBlur: () => {
+			setFocused(false);
+			onBlur?.();
+		},
+		style: children ? styles.cover : [field.input, styles.bare],
+	});
+
+	return (
+		<View
+			style={[children ? style : field.box, focused && field.focused, invalid && field.invalid]}
+		>
+			{children}
+			{input}
+		</View>
+	);
+}
+
+const useStyles = themedStyles(() => ({
+	bare: {
+		borderWidth: 0,
+		backgroundColor: "transparent",
+		fontFamily: "System",
+		paddingLeft: space.xxs,
+	},
+	cover: {
+		position: "absolute",
+		top: 0,
+		left: 0,
+		width: "100%",
+		height: "100%",
+		opacity: 0,
+		cursor: "pointer",
+	},
+}));

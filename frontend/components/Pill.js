@@ -1,0 +1,47 @@
+import { radius, space, themedStyles, TOUCH_TARGET } from "../theme/index.js";
+import { Icon } from "./Icon.js";
+import { Touchable } from "./Touchable.js";
+import { Txt } from "./Txt.js";
+
+export function Pill({ label, icon, count, selected, disabled, onPress }) {
+	const styles = useStyles();
+	const isCounted = count !== undefined;
+	return (
+		<Touchable
+			role="radio"
+			label={isCounted ? `${label} ${count}` : label}
+			aria-checked={selected}
+			disabled={disabled}
+			onPress={onPress}
+			style={[styles.pill, selected && styles.selected]}
+			hoverStyle={selected ? styles.selected : styles.hover}
+		>
+			{icon && <Icon name={icon} size={16} tone={selected ? "onFill" : "quiet"} />}
+			<Txt variant="caption" tone={selected ? "onFill" : "text"} style={styles.word}>
+				{label}
+			</Txt>
+			{isCounted && (
+				<Txt variant="small" tone={selected ? "onFill" : "quiet"}>
+					{count}
+				</Txt>
+			)}
+		</Touchable>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	pill: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 6,
+		minHeight: TOUCH_TARGET,
+		paddingHorizontal: space.lg,
+		borderRadius: radius.pill,
+		borderWidth: 1,
+		borderColor: colors.hairline,
+		backgroundColor: colors.card,
+	},
+	selected: { backgroundColor: colors.fill, borderColor: colors.fill },
+	hover: { borderColor: colors.outline },
+	word: { fontWeight: "700" },
+}));

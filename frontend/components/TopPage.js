@@ -1,0 +1,50 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useContext } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MenuContext } from "../navigation/MenuContext.js";
+import { space, useIsWide } from "../theme/index.js";
+import { StatusLine } from "./ConnectionStatus.js";
+import { IconButton } from "./IconButton.js";
+import { Column, Row } from "./Layout.js";
+import { PageBody } from "./PageBody.js";
+import { Txt } from "./Txt.js";
+import { usePullToRefresh } from "./usePullToRefresh.js";
+
+export function TopPage({ title, caption, action, width = "regular", onRefresh, ...rest }) {
+	const insets = useSafeAreaInsets();
+	const isWide = useIsWide();
+	const navigation = useNavigation();
+	const route = useRoute();
+	const refreshControl = usePullToRefresh(onRefresh);
+	const isUnderHub = useContext(MenuContext).hub.some((screen) => screen.name === route.name);
+	const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate("More"));
+
+	const header = (
+		<Row gap="md" style={[styles.header, isWide && styles.headerWide]}>
+			{isUnderHub && !isWide && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
+			<Column grow gap="xxs">
+				<Txt variant="title" level={1} numberOfLines={2}>
+					{title}
+				</Txt>
+				<StatusLine caption={caption} />
+			</Column>
+			{action && <Row>{action}</Row>}
+		</Row>
+	);
+
+	return (
+		<PageBody
+			header={header}
+			width={width}
+			refreshControl={refreshControl}
+			style={{ paddingTop: insets.top }}
+			{...rest}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+	headerWide: { paddingTop: space.xl },
+});

@@ -1,0 +1,18 @@
+import { Column } from "../Layout.js";
+import { Txt } from "../Txt.js";
+
+export function FieldFrame({ label, optional, hint, error, grow, children }) {
+	return (
+		<Column gap="xs" grow={grow}>
+			{Boolean(label) && <Txt variant="label">{optional ? `${label} (optional)` : label}</Txt>}
+			{children}
+			{error ? (
+				<Txt role="alert" aria-live="polite" variant="caption" tone="red">
+					{error}
+				</Txt>
+			) : (
+				Boolean(hint) && <Txt variant="caption">{hint}</Txt>
+			)}
+		</Column>
+	);
+}

@@ -1,0 +1,117 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { usePreventRemove, useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useForm } from "react-hook-form";
+import { useConfirm } from "../../context/ConfirmContext.js";
+import { isWeb } from "../../utils/platform.js";
+
+const DISCARD_QUESTION = {
+	title: "Discard your changes?",
+	text: "What you entered here has not been saved.",
+	confirmLabel: "Discard",
+	cancelLabel: "Keep editing",
+	destructive: true,
+};
+
+// Used only where the schema gives no message of its own.
+function plainMessage({ input, code, expected }) {
+	if (input === undefined || input === null || input === "") return "Required";
+	if (code === "invalid_type" && expected === "number") return "Enter a number";
+	return undefined;
+}
+
+function changedFields(values, entered, defaults) {
+	const differs = (name) => JSON.stringify(entered[name]) !== JSON.stringify(defaults[name]);
+	return Object.fromEntries(Object.entries(values).filter(([name]) => differs(name)));
+}
+
+function showRefusal(form, error, shownFields) {
+	const refused = Object.entries(error.fields ?? {});
+	const placed = refused.filter(([name]) => shownFields.has(name));
+	placed.forEach(([name, message], index) =>
+		form.setError(name, { message }, { shouldFocus: index === 0 }),
+	);
+	if (placed.length === 0 || placed.length < refused.length) {
+		form.setError("root.refusal", { message: error.message });
+	}
+}
+
+function useUnloadWarning(active) {
+	useEffect(() => {
+		if (!isWeb || !active) return undefined;
+		const warn = (event) => event.preventDefault();
+		window.addEventListener("beforeunload", warn);
+		return () => window.removeEventListener("beforeunload", warn);
+	}, [active]);
+}
+
+export function useStationForm({ schema, defaults, onSubmit, guard = true }) {
+	const navigation = useNavigation();
+	const confirm = useConfirm();
+	const saving = useRef(false);
+	const shownFields = useRef(new Set());
+	const form = useForm({
+		resolver: zodResolver(schema, { error: plainMessage }),
+		defaultValues: defaults,
+		mode: "onTouched",
+	});
+	const { isDirty, isSubmitting, errors } = form.formState;
+	const hasUnsaved = guard && isDirty;
+
+	const mayLeave = async () => !hasUnsaved || confirm(DISCARD_QUESTION);
+
+	useUnloadWarning(hasUnsaved);
+	usePreventRemove(hasUnsaved, async ({ data }) => {
+		if (saving.current || (await mayLeave())) navigation.dispatch(data.action);
+	});
+
+	async function save(values) {
+		try {
+			const changes = changedFields(values, form.getValues(), form.formState.defaultValues);
+			await onSubmit(values, changes);
+			return true;
+		} catch (error) {
+			showRefusal(form, error, shownFields.current);
+			return false;
+		}
+	}
+
+	// A fault in a value that has no field would otherwise leave Save doing nothing.
+	function showHiddenFault(faults) {
+		const name = Object.keys(faults).find((key) => key !== "root" && !shownFields.current.has(key));
+		if (name === undefined) return;
+		form.setError("root.refusal", {
+			message: [name, faults[name].message].filter(Boolean).join(": "),
+		});
+	}
+
+	async function submit() {
+		if (saving.current) return;
+		saving.current = true;
+		let saved = false;
+		try {
+			await form.handleSubmit(async (values) => {
+				saved = await save(values);
+			}, showHiddenFault)();
+			if (saved) form.reset(form.getValues());
+		} finally {
+			saving.current = false;
+		}
+	}
+
+	function showField(name) {
+		shownFields.current.add(name);
+		return () => {
+			shownFields.current.delete(name);
+		};
+	}
+
+	return {
+		...form,
+		submit,
+		mayLeave,
+		showField,
+		busy: isSubmitting,
+		error: errors.root?.refusal?.message,
+	};
+}

@@ -1,0 +1,39 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { Placeholder } from "../components/Placeholder.js";
+import { space } from "../theme/index.js";
+import { isWeb } from "../utils/platform.js";
+import { CrashBoundary } from "./CrashBoundary.js";
+import { Deferred } from "./Deferred.js";
+
+// A browser would still tab into a screen that lies behind the current one.
+function Shown({ children }) {
+	const isHidden = !useIsFocused() && isWeb;
+	return <View style={[styles.fill, isHidden && styles.hidden]}>{children}</View>;
+}
+
+export function ScreenHost({ screen, route, navigation }) {
+	return (
+		<Shown>
+			<CrashBoundary>
+				<Deferred
+					load={screen.load}
+					exportName={`${screen.name}Screen`}
+					route={route}
+					navigation={navigation}
+					fallback={
+						<View style={styles.loading}>
+							<Placeholder />
+						</View>
+					}
+				/>
+			</CrashBoundary>
+		</Shown>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	hidden: { display: "none" },
+	loading: { padding: space.lg, paddingTop: 88 },
+});

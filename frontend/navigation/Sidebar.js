@@ -1,0 +1,116 @@
+import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
+import { useContext } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BrandMark } from "../components/BrandMark.js";
+import { CountBadge } from "../components/CountBadge.js";
+import { Icon } from "../components/Icon.js";
+import { Column, Row } from "../components/Layout.js";
+import { Txt } from "../components/Txt.js";
+import { useOrganisation, useRecord, useViewer } from "../store/hooks.js";
+import { radius, space, themedStyles, TOUCH_TARGET } from "../theme/index.js";
+import { roleLabels } from "../utils/words.js";
+import { MenuContext } from "./MenuContext.js";
+import { MenuLink, useMenuBadge } from "./MenuLink.js";
+import { groupEntries } from "./screenPlan.js";
+
+// An inner screen keeps its own area's entry lit, whichever entry it was opened from.
+function currentEntry({ entries, inner }, state) {
+	const beneathName = getFocusedRouteNameFromRoute(state.routes[0]) ?? entries[0]?.name;
+	const beneath = entries.find((screen) => screen.name === beneathName);
+	const area = inner.find((screen) => screen.name === state.routes[state.index].name)?.area;
+	if (beneath?.area === area) return beneath;
+	return entries.find((screen) => screen.area === area) ?? beneath;
+}
+
+function Entry({ screen, current, navigation }) {
+	const styles = useStyles();
+	const badge = useMenuBadge(screen);
+	const { icon, label } = screen.menu;
+	return (
+		<MenuLink
+			{...{ screen, current, badge, navigation }}
+			style={[styles.entry, current && styles.current]}
+			hoverStyle={current ? styles.current : undefined}
+		>
+			<Icon name={current ? icon : `${icon}-outline`} tone={current ? "blue" : "quiet"} size={18} />
+			<Txt
+				variant={current ? "strong" : "body"}
+				tone={current ? "blue" : "text"}
+				style={styles.label}
+			>
+				{label}
+			</Txt>
+			<CountBadge count={badge} />
+		</MenuLink>
+	);
+}
+
+export function Sidebar({ state, navigation }) {
+	const styles = useStyles();
+	const insets = useSafeAreaInsets();
+	const plan = useContext(MenuContext);
+	const viewer = useViewer();
+	const organisation = useOrganisation();
+	const name = useRecord("employees", viewer?.employeeId)?.fullName;
+	const current = currentEntry(plan, state);
+
+	return (
+		<View
+			role="navigation"
+			aria-label="Main"
+			style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+		>
+			<Row gap="md" style={styles.brand}>
+				<BrandMark size={36} />
+				<View style={styles.label}>
+					<Txt variant="strong" numberOfLines={1}>
+						{organisation?.name ?? "Station Ops"}
+					</Txt>
+					<Txt variant="caption" numberOfLines={1}>
+						{[name, roleLabels[viewer?.role]].filter(Boolean).join(" · ")}
+					</Txt>
+				</View>
+			</Row>
+			<ScrollView contentContainerStyle={styles.groups}>
+				{groupEntries(plan.entries).map(({ title, screens }) => (
+					<Column key={title} gap="none">
+						<Txt variant="label" style={styles.group}>
+							{title}
+						</Txt>
+						{screens.map((screen) => (
+							<Entry
+								key={screen.name}
+								screen={screen}
+								current={screen === current}
+								navigation={navigation}
+							/>
+						))}
+					</Column>
+				))}
+			</ScrollView>
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	sidebar: {
+		width: 248,
+		borderRightWidth: 1,
+		borderColor: colors.hairline,
+		backgroundColor: colors.card,
+	},
+	brand: { padding: space.lg, paddingTop: space.xl },
+	groups: { gap: space.md, paddingHorizontal: space.sm, paddingBottom: space.lg },
+	group: { paddingHorizontal: space.md, paddingBottom: space.xs },
+	entry: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.md,
+		minHeight: TOUCH_TARGET,
+		paddingHorizontal: space.md,
+		borderRadius: radius.field,
+	},
+	current: { backgroundColor: colors.tones.blue.tint },
+	label: { flex: 1 },
+}));

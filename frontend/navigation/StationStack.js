@@ -1,0 +1,110 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { StackActions } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useContext } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../components/IconButton.js";
+import { space, type, useIsWide, usePalette } from "../theme/index.js";
+import { isWeb } from "../utils/platform.js";
+import { MenuContext } from "./MenuContext.js";
+import { ScreenHost } from "./ScreenHost.js";
+import { MENU_ROUTE } from "./screenPlan.js";
+import { Sidebar } from "./Sidebar.js";
+import { TabBar } from "./TabBar.js";
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function declare(Navigator, screen) {
+	return (
+		<Navigator.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
+			{(props) => <ScreenHost screen={screen} {...props} />}
+		</Navigator.Screen>
+	);
+}
+
+// Lets an inner screen open a menu screen by its name alone, although it is nested.
+function routerReaching(menuScreens) {
+	return (router) => ({
+		getStateForAction(state, action, options) {
+			const { name, params } = action.payload ?? {};
+			const opensMenuScreen =
+				["NAVIGATE", "PUSH", "REPLACE", "POP_TO"].includes(action.type) &&
+				menuScreens.some((screen) => screen.name === name);
+			const routed = opensMenuScreen
+				? StackActions.popTo(MENU_ROUTE, { screen: name, params })
+				: action;
+			return router.getStateForAction(state, routed, options);
+		},
+	});
+}
+
+function MenuTabs() {
+	const { top } = useContext(MenuContext);
+	return (
+		<Tabs.Navigator
+			backBehavior={isWeb ? "fullHistory" : "history"}
+			tabBar={(props) => <TabBar {...props} />}
+			screenOptions={{ headerShown: false }}
+		>
+			{top.map((screen) => declare(Tabs, screen))}
+		</Tabs.Navigator>
+	);
+}
+
+function Shell({ state, navigation, children }) {
+	const { top } = useContext(MenuContext);
+	const isWide = useIsWide();
+	return (
+		<View style={styles.shell}>
+			{isWide && top.length > 0 && <Sidebar state={state} navigation={navigation} />}
+			<View role="main" style={styles.main}>
+				{children}
+			</View>
+		</View>
+	);
+}
+
+export function StationStack() {
+	const colors = usePalette();
+	const { top, inner } = useContext(MenuContext);
+	const hasMenu = top.length > 0;
+
+	const screenOptions = ({ navigation }) => ({
+		headerShown: hasMenu,
+		headerTintColor: colors.text,
+		headerTitleStyle: { fontSize: type.heading.fontSize, fontWeight: type.heading.fontWeight },
+		headerBackButtonDisplayMode: "minimal",
+		// The library's own back link is smaller than a touch target in a browser.
+		...(isWeb && {
+			headerLeft: () => (
+				<IconButton
+					icon="arrow-back"
+					label="Back"
+					variant="quiet"
+					style={styles.back}
+					onPress={navigation.goBack}
+				/>
+			),
+		}),
+	});
+
+	return (
+		<Stack.Navigator
+			UNSTABLE_router={routerReaching(top)}
+			layout={(props) => <Shell {...props} />}
+			screenOptions={screenOptions}
+		>
+			{hasMenu && (
+				<Stack.Screen name={MENU_ROUTE} component={MenuTabs} options={{ headerShown: false }} />
+			)}
+			{inner.map((screen) => declare(Stack, screen))}
+		</Stack.Navigator>
+	);
+}
+
+const styles = StyleSheet.create({
+	shell: { flex: 1, flexDirection: "row" },
+	main: { flex: 1 },
+	back: { marginLeft: space.sm },
+});

@@ -1,0 +1,9 @@
+import { Platform } from "react-native";
+
+export const isWeb = Platform.OS === "web";
+
+// A browser scrolls a region by keyboard only when the region can take focus.
+export const scrollerProps = {
+	keyboardShouldPersistTaps: "handled",
+	...(isWeb && { tabIndex: 0 }),
+};

@@ -1,0 +1,29 @@
+export function plural(count, one, many = `${one}s`) {
+	return `${count.toLocaleString("en-US")} ${count === 1 ? one : many}`;
+}
+
+export function initials(name) {
+	const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+	return (letters.length > 1 ? letters[0] + letters.at(-1) : (letters[0] ?? "?")).toUpperCase();
+}
+
+const fold = (text) =>
+	text
+		.normalize("NFD")
+		.replace(/[\u0300-\u036f]/g, "")
+		.toLowerCase();
+
+// True when every word of the query is somewhere in the texts, whatever its case or accents.
+export function matchesQuery(query, ...texts) {
+	const haystack = fold(texts.join(" "));
+	return fold(query)
+		.split(/\s+/)
+		.every((word) => haystack.includes(word));
+}
+
+export const roleLabels = {
+	owner: "Owner",
+	manager: "Operations manager",
+	dispatcher: "Dispatcher",
+	driver: "Driver",
+};
