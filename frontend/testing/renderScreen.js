@@ -1,0 +1,50 @@
+import { createNavigationContainerRef } from "@react-navigation/native";
+import { act, render } from "@testing-library/react-native";
+import { ClientProvider } from "../context/ClientContext.js";
+import { KitProviders } from "../context/KitProviders.js";
+import { areas as appAreas } from "../navigation/areas.js";
+import { StationNavigation } from "../navigation/StationNavigation.js";
+
+const clients = new Set();
+
+afterEach(() => {
+	clients.forEach((client) => client.stop());
+	clients.clear();
+});
+
+// Lets pending promises, such as a screen's lazy import, finish and render.
+export const settle = () => act(async () => {});
+
+export async function renderApp({ client, areas = appAreas }) {
+	clients.add(client);
+	const navigation = createNavigationContainerRef();
+	const view = render(
+		<KitProviders>
+			<ClientProvider client={client}>
+				<StationNavigation areas={areas} navigationRef={navigation} />
+			</ClientProvider>
+		</KitProviders>,
+	);
+	await settle();
+	return { ...view, navigation };
+}
+
+export async function renderScreen(name, { params, ...options }) {
+	const view = await renderApp(options);
+	await act(async () => view.navigation.navigate(name, params));
+	const shown = view.navigation.getCurrentRoute().name;
+	if (shown !== name) throw new Error(`This user has no screen named ${name}; ${shown} is shown`);
+	return view;
+}
+
+// Renders an element as the only screen, for parts that need navigation around them.
+export function renderPart(element, { client }) {
+	const part = {
+		name: "Part",
+		path: "part",
+		title: "Part",
+		load: async () => ({ PartScreen: () => element }),
+		menu: { label: "Part", icon: "cube", order: 1 },
+	};
+	return renderApp({ client, areas: { part: { screens: [part] } } });
+}
