@@ -18,7 +18,15 @@ export function Input({
 	const styles = useFieldStyles();
 	const [focused, setFocused] = useState(false);
 	return (
-		<View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
+		<View
+			style={[
+				styles.box,
+				focused && styles.focused,
+				invalid && styles.invalid,
+				focused && invalid && styles.invalidFocused,
+				style,
+			]}
+		>
 			{icon && <Icon name={icon} size={18} tone={focused ? "blue" : "quiet"} />}
 			<TextInput
 				aria-label={label}
@@ -56,6 +64,7 @@ export const useFieldStyles = themedStyles((colors) => ({
 	},
 	focused: { borderColor: colors.fill, boxShadow: `0 0 0 1px ${colors.fill}` },
 	invalid: { borderColor: colors.tones.red.ink },
+	invalidFocused: { boxShadow: `0 0 0 1px ${colors.tones.red.ink}` },
 	// Below 16 points, Safari on a phone zooms the page when a field takes focus.
 	input: {
 		flex: 1,

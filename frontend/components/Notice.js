@@ -1,5 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import { radius, space } from "../theme/index.js";
+import { View } from "react-native";
+import { radius, space, themedStyles } from "../theme/index.js";
 import { useTints } from "../theme/tints.js";
 import { Button } from "./Button.js";
 import { Icon } from "./Icon.js";
@@ -15,24 +15,29 @@ export const toneIcons = {
 };
 
 export function Notice({ tone = "blue", icon = toneIcons[tone], title, text, action }) {
+	const styles = useStyles();
 	const tints = useTints();
 	return (
-		<View role={tone === "red" ? "alert" : "status"} style={[styles.notice, tints[tone]]}>
-			<Icon name={icon} tone={tone} />
-			<View style={styles.words}>
-				{Boolean(title) && <Txt variant="strong">{title}</Txt>}
-				{Boolean(text) && (
-					<Txt variant="caption" tone="text">
-						{text}
-					</Txt>
-				)}
+		<View style={styles.ground}>
+			<View role={tone === "red" ? "alert" : "status"} style={[styles.notice, tints[tone]]}>
+				<Icon name={icon} tone={tone} />
+				<View style={styles.words}>
+					{Boolean(title) && <Txt variant="strong">{title}</Txt>}
+					{Boolean(text) && (
+						<Txt variant="caption" tone="text">
+							{text}
+						</Txt>
+					)}
+				</View>
+				{action && <Button small variant="outlined" {...action} />}
 			</View>
-			{action && <Button small variant="outlined" {...action} />}
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+	// A tint straight on the paper page turns muddy.
+	ground: { borderRadius: radius.button, backgroundColor: colors.card },
 	notice: {
 		flexDirection: "row",
 		alignItems: "center",
@@ -43,4 +48,4 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 	},
 	words: { flex: 1, paddingVertical: space.xs },
-});
+}));

@@ -73,7 +73,11 @@ export function StationStack() {
 	const screenOptions = ({ navigation }) => ({
 		headerShown: hasMenu,
 		headerTintColor: colors.text,
-		headerTitleStyle: { fontSize: type.heading.fontSize, fontWeight: type.heading.fontWeight },
+		headerTitleStyle: {
+			...(isWeb && { fontFamily: "System" }),
+			fontSize: type.heading.fontSize,
+			fontWeight: type.heading.fontWeight,
+		},
 		headerBackButtonDisplayMode: "minimal",
 		// The library's own back link is smaller than a touch target in a browser.
 		...(isWeb && {

@@ -5,6 +5,33 @@ import { KitProviders } from "../context/KitProviders.js";
 import { areas as appAreas } from "../navigation/areas.js";
 import { StationNavigation } from "../navigation/StationNavigation.js";
 
+// Android's date and time dialogs are native modules. These open and stay open.
+const mockDialog = () => ({ open: () => new Promise(() => {}), dismiss: async () => true });
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () =>
+	mockDialog(),
+);
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () =>
+	mockDialog(),
+);
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () =>
+	mockDialog(),
+);
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () =>
+	mockDialog(),
+);
+
+// Two libraries log on every render, which would bury real warnings: the toasts use a
+// deprecated view, and the tab navigator sets state from a timer of its own.
+function dropLogsAbout(level, subject) {
+	const log = console[level];
+	console[level] = (...parts) => {
+		if (!parts.some((part) => typeof part === "string" && subject.test(part))) log(...parts);
+	};
+}
+
+dropLogsAbout("warn", /^SafeAreaView has been deprecated/);
+dropLogsAbout("error", /^BottomTabView$/);
+
 const clients = new Set();
 
 afterEach(() => {

@@ -1,4 +1,4 @@
-const TINT_ALPHA = "1A";
+const TINT_ALPHA = "17";
 const EDGE_ALPHA = "40";
 
 function withTones(base, inks) {
