@@ -1,0 +1,68 @@
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import { Sequelize } from "sequelize";
+import { openSqlite, sequelizeDriver } from "./sqliteConnection.js";
+
+const IDLE_READERS = 4;
+
+export const embeddedFile = (dataDir) => join(dataDir, "station.sqlite");
+
+async function transact({ handle, run }, begin, work) {
+	run(begin, []);
+	try {
+		const result = await work(run);
+		run("COMMIT", []);
+		return result;
+	} catch (error) {
+		// SQLite has already rolled back after some faults, such as a full disk.
+		if (handle.inTransaction) run("ROLLBACK", []);
+		throw error;
+	}
+}
+
+export function openEmbeddedEngine({ dataDir }) {
+	mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+	const file = embeddedFile(dataDir);
+	const writer = openSqlite(file);
+	const lookups = openSqlite(file);
+	const readers = [];
+	let lastWrite = Promise.resolve();
+
+	const sequelize = new Sequelize({
+		dialect: "sqlite",
+		dialectModule: sequelizeDriver(writer),
+		storage: file,
+		logging: false,
+	});
+
+	return {
+		sequelize,
+		isEmbedded: true,
+		query: lookups.run,
+
+		async read(work) {
+			const reader = readers.pop() ?? openSqlite(file);
+			try {
+				return await transact(reader, "BEGIN", work);
+			} finally {
+				if (readers.length < IDLE_READERS) readers.push(reader);
+				else reader.handle.close();
+			}
+		},
+
+		// SQLite has one writer, and waiting for its lock would block the whole process.
+		write(work) {
+			const turn = lastWrite.then(() => transact(writer, "BEGIN IMMEDIATE", work));
+			lastWrite = turn.catch(() => {});
+			return turn;
+		},
+
+		// Writes already take turns here.
+		lock() {},
+
+		async close() {
+			await lastWrite;
+			for (const { handle } of [...readers, lookups, writer]) handle.close();
+		},
+	};
+}

@@ -1,0 +1,66 @@
+import Sqlite from "better-sqlite3";
+
+const toSqlite = (value) => (typeof value === "boolean" ? Number(value) : value);
+
+// One connection. `run` takes SQL with $1, $2… as PostgreSQL does, and gives the rows.
+export function openSqlite(file) {
+	const handle = new Sqlite(file);
+	handle.pragma("journal_mode = WAL");
+	// The default skips most syncs in WAL mode, and a power cut would lose acknowledged writes.
+	handle.pragma("synchronous = FULL");
+	handle.pragma("foreign_keys = ON");
+	handle.pragma("temp_store = MEMORY");
+	const statements = new Map();
+
+	function run(sql, values) {
+		// SQL that comes with no list of values has them written in, and seldom repeats.
+		const statement = statements.get(sql) ?? handle.prepare(sql);
+		if (values) statements.set(sql, statement);
+		const bound = {};
+		values?.forEach((value, index) => (bound[index + 1] = toSqlite(value)));
+		if (statement.reader) return statement.all(bound);
+		statement.run(bound);
+		return [];
+	}
+
+	return { handle, run };
+}
+
+// The part of the sqlite3 package's interface that Sequelize calls, over one of our connections.
+export function sequelizeDriver({ handle }) {
+	class Database {
+		constructor(filename, _mode, opened) {
+			this.filename = filename;
+			queueMicrotask(opened);
+		}
+
+		serialize(work) {
+			work();
+		}
+
+		all(sql, values = [], done = () => {}) {
+			if (typeof values === "function") return this.all(sql, [], values);
+			const bound = Object.entries(values).map(([name, value]) => [name.slice(1), toSqlite(value)]);
+			let rows = [];
+			let outcome = {};
+			try {
+				const statement = handle.prepare(sql);
+				if (statement.reader) rows = statement.all(Object.fromEntries(bound));
+				else outcome = statement.run(Object.fromEntries(bound));
+			} catch (error) {
+				return done.call({}, error);
+			}
+			return done.call({ lastID: outcome.lastInsertRowid, changes: outcome.changes }, null, rows);
+		}
+
+		run(...details) {
+			this.all(...details);
+		}
+
+		// The engine owns the connection and closes it.
+		close(done) {
+			done?.();
+		}
+	}
+	return { Database, OPEN_READWRITE: 2, OPEN_CREATE: 4 };
+}

@@ -1,0 +1,126 @@
+// One organisation's rows of one kind, as plain objects, inside one transaction. Every change is
+// stamped with the write's version and recorded, which is how it reaches devices.
+// Sequelize writes the searches; look-ups by id and writes are bound SQL, for speed.
+import { randomUUID } from "node:crypto";
+import { literal, Op } from "sequelize";
+import { conflict, notFound } from "../utils/errors.js";
+
+const quoted = (name) => `"${name}"`;
+
+const definedIn = (values) => Object.entries(values).filter(([, value]) => value !== undefined);
+
+const withoutUndefined = (where) =>
+	Object.fromEntries(
+		Reflect.ownKeys(where)
+			.filter((key) => where[key] !== undefined)
+			.map((key) => [key, where[key]]),
+	);
+
+export class Table {
+	constructor(model, selectSql, scope) {
+		this.model = model;
+		this.selectSql = selectSql;
+		this.scope = scope;
+	}
+
+	#decode(row) {
+		for (const name of this.model.decoded) {
+			if (row[name] !== null) row[name] = this.model.attributes[name].decode(row[name]);
+		}
+		return row;
+	}
+
+	#encode(name, value) {
+		return this.model.attributes[name].isJson && value !== null ? JSON.stringify(value) : value;
+	}
+
+	#record(before, after) {
+		if (!this.model.quiet) this.scope.changes.record(this.model.kind, before, after);
+	}
+
+	#select(where, options) {
+		const scoped = { [Op.and]: [{ orgId: this.scope.orgId }, withoutUndefined(where)] };
+		return this.scope.run(this.selectSql({ where: scoped, ...options }));
+	}
+
+	// The rows whose columns equal the given values. Quicker than find(), in loops above all.
+	async matching(values) {
+		const tests = Object.keys(values).map((name, index) => `${quoted(name)} = $${index + 2}`);
+		const sql = `SELECT * FROM "${this.model.kind}" WHERE "orgId" = $1 AND ${tests.join(" AND ")}`;
+		const rows = await this.scope.run(sql, [this.scope.orgId, ...Object.values(values)]);
+		return rows.map((row) => this.#decode(row));
+	}
+
+	async get(id) {
+		const sql = `SELECT * FROM "${this.model.kind}" WHERE id = $1`;
+		const [row] = await this.scope.run(sql, [id]);
+		return row?.orgId === this.scope.orgId ? this.#decode(row) : null;
+	}
+
+	async require(id) {
+		const row = await this.get(id);
+		if (!row) throw notFound(this.model.noun);
+		return row;
+	}
+
+	// `where` and `order` are Sequelize's. A condition that is undefined is left out.
+	async find(where = {}, { order, limit } = {}) {
+		return (await this.#select(where, { order, limit })).map((row) => this.#decode(row));
+	}
+
+	async findOne(where, { order } = {}) {
+		return (await this.find(where, { order, limit: 1 }))[0] ?? null;
+	}
+
+	async count(where = {}) {
+		const [{ total }] = await this.#select(where, { attributes: [[literal("COUNT(*)"), "total"]] });
+		return Number(total);
+	}
+
+	async insert(values) {
+		const { kind, columns, attributes } = this.model;
+		const row = {};
+		for (const name of columns) row[name] = values[name] ?? attributes[name].defaultValue;
+		row.id ??= randomUUID();
+		row.orgId = this.scope.orgId;
+		row.version = this.scope.version;
+
+		const places = columns.map((_name, index) => `$${index + 1}`);
+		const inserted = await this.scope.run(
+			`INSERT INTO "${kind}" (${columns.map(quoted)}) VALUES (${places})
+				ON CONFLICT (id) DO NOTHING RETURNING id`,
+			columns.map((name) => this.#encode(name, row[name])),
+		);
+		if (inserted.length === 0) throw conflict("idTaken", "That id is already in use.");
+		this.#record(null, row);
+		return row;
+	}
+
+	// Writes the fields that differ from `row`, and nothing if none does. Gives the new row.
+	async update(row, patch) {
+		const changed = definedIn(patch).filter(
+			([name, value]) => this.#encode(name, value) !== this.#encode(name, row[name]),
+		);
+		if (changed.length === 0) return row;
+
+		const settings = changed.map(([name], index) => `${quoted(name)} = $${index + 3}`);
+		const [updated] = await this.scope.run(
+			`UPDATE "${this.model.kind}" SET version = $2, ${settings} WHERE id = $1 RETURNING *`,
+			[row.id, this.scope.version, ...changed.map(([name, value]) => this.#encode(name, value))],
+		);
+		this.#record(row, this.#decode(updated));
+		return updated;
+	}
+
+	// Inserts or updates the row with this id.
+	async put(values) {
+		const row = await this.get(values.id);
+		return row ? this.update(row, values) : this.insert(values);
+	}
+
+	async remove(row) {
+		await this.scope.run(`DELETE FROM "${this.model.kind}" WHERE id = $1`, [row.id]);
+		this.#record(row, null);
+		return row;
+	}
+}
