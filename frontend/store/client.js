@@ -86,7 +86,7 @@ export function createClient(device) {
 			}
 			sync();
 			sender.adoptStored();
-		}, session.server);
+		});
 
 		active = { session, link, sender, applyFrame, sync, restart, stopWaking };
 		await sender.adoptStored();

@@ -1,0 +1,24 @@
+import compression from "compression";
+import express from "express";
+import { answerError } from "./middleware/answerError.js";
+import { securityHeaders } from "./middleware/securityHeaders.js";
+import { webApp } from "./middleware/webApp.js";
+import { apiRouter } from "./routes/index.js";
+import { notFound } from "./utils/errors.js";
+
+// Devices correct their clocks by the first header, and know by it that the answer is ours.
+function stampAnswer(_request, response, next) {
+	response.setHeader("X-Server-Time", Date.now());
+	response.setHeader("Cache-Control", "no-store");
+	next();
+}
+
+export function createApp(server) {
+	const app = express();
+	app.set("etag", false);
+	app.use(securityHeaders(server.settings), stampAnswer, compression());
+	app.use(apiRouter(server), webApp());
+	app.use((_request, _response, next) => next(notFound("route")));
+	app.use(answerError(server.log));
+	return app;
+}

@@ -1,0 +1,66 @@
+import { z } from "zod";
+import { id } from "../../rules/schemas/fields.js";
+import { requireAbility } from "../middleware/authenticate.js";
+import { frameFor } from "../sync/frames.js";
+import { findReceipt, replayedFrame, storeReceipt } from "../sync/receipts.js";
+import { present, viewerOf } from "../sync/views.js";
+import { parseInput } from "./input.js";
+
+const keySchema = z.object({ "Idempotency-Key": id().optional() });
+
+// A write can change its own author's role.
+function authorAfter({ actor, changes, now, organisation }) {
+	const own = changes.rowsOf("users").findLast((user) => user.id === actor.id);
+	return own ? viewerOf(own, organisation, now) : actor;
+}
+
+function answerOf(station, route, result) {
+	const author = authorAfter(station);
+	const frame = frameFor(author, station.changes.all());
+	const shownOnce = Object.fromEntries((route.shownOnce ?? []).map((name) => [name, result[name]]));
+	if (route.report) return { ...result, frame };
+	const item = present(author, route.kind, result);
+	return { item: item && { ...item, ...shownOnce }, frame };
+}
+
+function receiptOf(route, result) {
+	if (!route.report) return { itemId: result?.id };
+	const kept = Object.entries(result).filter(([name]) => !route.shownOnce?.includes(name));
+	return { report: Object.fromEntries(kept) };
+}
+
+async function repeatOf(station, route, receipt) {
+	const frame = await replayedFrame(station, receipt);
+	if (route.report) return { ...receipt.report, frame };
+	const row = receipt.itemId && (await station.db[route.kind].get(receipt.itemId));
+	return { item: present(station.actor, route.kind, row), frame };
+}
+
+// Runs a route's write for HTTP or the socket. `repeatable` is { key, request }, or null.
+export async function performWrite(server, route, { auth, input, repeatable }) {
+	await server.limits.spend("writes", auth.id);
+	const prepared = route.prepare ? await route.prepare(server, input, auth) : input;
+	let receipt;
+
+	async function work(station) {
+		requireAbility(station.actor, route);
+		receipt = repeatable && (await findReceipt(station, repeatable));
+		return receipt ? null : route.write(station, prepared);
+	}
+
+	async function finish(station, result) {
+		if (receipt) return repeatOf(station, route, receipt);
+		if (repeatable) await storeReceipt(station, repeatable, receiptOf(route, result));
+		return answerOf(station, route, result);
+	}
+
+	return server.queue.write(auth.orgId, work, { auth, finish });
+}
+
+export async function answerWrite({ server, route, request, response, auth, input }) {
+	const given = { "Idempotency-Key": request.headers["idempotency-key"] };
+	const key = parseInput(keySchema, given)["Idempotency-Key"];
+	const repeatable = key && { key, request: `${request.method} ${request.path}` };
+	const answer = await performWrite(server, route, { auth, input, repeatable });
+	response.status(route.status ?? 200).json(answer);
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from "node:crypto";
+import { toTimestamp } from "../../rules/dates.js";
+import { messageIdOf, threadIdOf } from "../../rules/ids.js";
+import { requireVisible } from "../sync/views.js";
+import { invalid } from "../utils/errors.js";
+
+// thread is { kind, date?, memberIds? }.
+export async function ensureThread({ db, organisation }, thread) {
+	const id = threadIdOf(organisation.id, thread);
+	return (await db.threads.get(id)) ?? db.threads.insert({ ...thread, id });
+}
+
+export async function openThread(station, { kind, date, memberIds }) {
+	if (kind === "rollCall") return ensureThread(station, { kind, date });
+	const members = [...new Set([station.actor.id, ...memberIds])].sort();
+	for (const id of members) await station.db.users.require(id);
+	return ensureThread(station, { kind, memberIds: members });
+}
+
+async function addMessage({ db, now, organisation, run }, thread, message) {
+	// A thread keeps its order within one millisecond, and when the clock is put back.
+	const [{ latest }] = await run(
+		`SELECT MAX("sentAt") AS latest FROM messages WHERE "orgId" = $1 AND "threadId" = $2`,
+		[organisation.id, thread.id],
+	);
+	return db.messages.insert({
+		...message,
+		threadId: thread.id,
+		threadKind: thread.kind,
+		memberIds: thread.memberIds,
+		sentAt: toTimestamp(Math.max(now, Date.parse(latest) + 1 || 0)),
+	});
+}
+
+export async function sendMessage(station, { clientId, threadId, text, photoUrl }) {
+	const { actor, db } = station;
+	const thread = await requireVisible(station, "threads", threadId);
+	const id = messageIdOf(actor.id, clientId);
+	const alreadySent = await db.messages.get(id);
+	if (alreadySent) return alreadySent;
+	if (photoUrl) throw invalid("photoUrl", "Upload the photo first");
+	return addMessage(station, thread, { id, clientId, senderId: actor.id, text, photoUrl });
+}
+
+// A message from the station itself. `named` lists the employees whose names are in the text.
+export async function postNotice(station, thread, text, named = []) {
+	return addMessage(station, await ensureThread(station, thread), {
+		clientId: randomUUID(),
+		text,
+		mentions: named.map(({ id, fullName }) => ({ employeeId: id, name: fullName })),
+	});
+}
+
+export const alertStaff = (station, text, named) =>
+	postNotice(station, { kind: "staff" }, text, named);
+
+// Goes to a direct thread that has this person as its only member. No account, no notice.
+export async function tellEmployee(station, employeeId, text) {
+	const [user] = await station.db.users.matching({ employeeId });
+	if (user) await postNotice(station, { kind: "direct", memberIds: [user.id] }, text);
+}

@@ -1,0 +1,62 @@
+import { Op } from "sequelize";
+import { dayName } from "../../rules/dates.js";
+import { naturalKey } from "../../rules/naturalOrder.js";
+import { hasStarted } from "../../rules/rollCall.js";
+import { isOffTheRoad } from "../../rules/vans.js";
+import { alertStaff } from "./chatService.js";
+import { dayRow } from "./dayRows.js";
+import { takeVan } from "./vanService.js";
+
+const logStatus = ({ actor, db, timestamp }, from, vehicle) =>
+	db.vehicleStatusChanges.insert({
+		vehicleId: vehicle.id,
+		from,
+		to: vehicle.status,
+		reason: vehicle.statusReason,
+		at: timestamp,
+		byEmployeeId: actor?.employeeId,
+	});
+
+// A shift under way keeps the van, as history.
+async function takeOffTheRoad(station, vehicle) {
+	const { db, now, today, zone } = station;
+	const assignments = await db.vanAssignments.find(
+		{ vehicleId: vehicle.id, date: { [Op.gte]: today } },
+		{ order: ["date"] },
+	);
+	const displaced = [];
+	for (const assignment of assignments) {
+		if (hasStarted(await dayRow(station, "scheduleEntries", assignment), zone, now)) continue;
+		await takeVan(station, assignment, vehicle.status);
+		displaced.push({ ...(await db.employees.get(assignment.employeeId)), date: assignment.date });
+	}
+	const names = displaced.map(({ fullName, date }) => `${fullName} (${dayName(date)})`).join(", ");
+	const consequence = names ? `Now without a van: ${names}.` : "No coming shift had it.";
+	await alertStaff(station, `${vehicle.name} is ${vehicle.status}. ${consequence}`, displaced);
+}
+
+export async function enrolVan(station, values) {
+	const vehicle = await station.db.vehicles.insert({
+		...values,
+		sortKey: naturalKey(values.name),
+		createdAt: station.timestamp,
+	});
+	await logStatus(station, null, vehicle);
+	return vehicle;
+}
+
+export async function editVan(station, { id, ...changes }) {
+	const before = await station.db.vehicles.require(id);
+	const statusChanged = changes.status !== undefined && changes.status !== before.status;
+	const vehicle = await station.db.vehicles.update(before, {
+		...changes,
+		sortKey: naturalKey(changes.name ?? before.name),
+		// The old reason belonged to the old status.
+		statusReason: changes.statusReason ?? (statusChanged ? "" : undefined),
+	});
+	if (statusChanged) {
+		await logStatus(station, before.status, vehicle);
+		if (isOffTheRoad(vehicle)) await takeOffTheRoad(station, vehicle);
+	}
+	return vehicle;
+}

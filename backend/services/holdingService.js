@@ -1,0 +1,82 @@
+// The log of who held which van when.
+import { Op } from "sequelize";
+import { toTimestamp } from "../../rules/dates.js";
+import { shiftEndsAt, shiftStartsAt } from "../../rules/rollCall.js";
+
+const PREVIOUS_HOLDERS = 5;
+
+export const wasDriven = ({ heldFrom, heldUntil }) => heldFrom < heldUntil;
+
+const spanOf = (shift, zone) => ({
+	heldFrom: toTimestamp(shiftStartsAt(shift, zone)),
+	heldUntil: toTimestamp(shiftEndsAt(shift, zone)),
+});
+
+async function openHolding({ db }, { date, employeeId }) {
+	const holdings = await db.vanHoldings.matching({ date, employeeId });
+	return holdings.find(({ releasedAt }) => !releasedAt);
+}
+
+// A swap during a shift counts from that moment. A first van that is merely recorded late counts
+// from the start of the shift.
+async function isMidShiftSwap({ db, timestamp }, { date, employeeId }, vehicleId, span) {
+	if (timestamp <= span.heldFrom || timestamp >= span.heldUntil) return false;
+	const where = { date, [Op.or]: [{ employeeId }, { vehicleId }] };
+	return (await db.vanHoldings.find(where)).some(wasDriven);
+}
+
+export async function beginHolding(station, shift, vehicleId) {
+	const { actor, db, timestamp, zone } = station;
+	const span = spanOf(shift, zone);
+	if (await isMidShiftSwap(station, shift, vehicleId, span)) span.heldFrom = timestamp;
+	await db.vanHoldings.insert({
+		...span,
+		date: shift.date,
+		employeeId: shift.employeeId,
+		vehicleId,
+		assignedAt: timestamp,
+		assignedBy: actor?.employeeId,
+	});
+}
+
+export async function endHolding(station, assignment, releaseReason) {
+	const { actor, db, timestamp } = station;
+	const holding = await openHolding(station, assignment);
+	// Someone who declined never had the keys, however late the answer arrives.
+	const end = releaseReason === "declined" ? holding.heldFrom : timestamp;
+	await db.vanHoldings.update(holding, {
+		heldUntil: [holding.heldFrom, end, holding.heldUntil].sort()[1],
+		releasedAt: timestamp,
+		releasedBy: actor?.employeeId,
+		releaseReason,
+	});
+}
+
+// Follows a shift whose times, or whose station's zone, changed.
+export async function moveHolding(station, shift) {
+	const holding = await openHolding(station, shift);
+	if (!holding) return;
+	const span = spanOf(shift, station.zone);
+	const beganWithSwap = holding.heldFrom === holding.assignedAt;
+	if (beganWithSwap) span.heldFrom = [span.heldFrom, holding.heldFrom, span.heldUntil].sort()[1];
+	await station.db.vanHoldings.update(holding, span);
+}
+
+export const DRIVEN = { heldUntil: { [Op.gt]: { [Op.col]: "heldFrom" } } };
+
+// Whoever held the van at that time, then the few before them.
+export async function holdersAt({ db, timestamp }, { id, at = timestamp }) {
+	await db.vehicles.require(id);
+	const holdings = await db.vanHoldings.find(
+		{ vehicleId: id, heldFrom: { [Op.lte]: at }, ...DRIVEN },
+		{
+			order: [
+				["heldFrom", "DESC"],
+				["version", "DESC"],
+				["releasedAt", "DESC NULLS FIRST"],
+			],
+			limit: PREVIOUS_HOLDERS + 1,
+		},
+	);
+	return holdings.sort((a, b) => (b.heldUntil > at) - (a.heldUntil > at));
+}

@@ -1,0 +1,116 @@
+// Every write of an organisation passes through here, one after another. Writes that are waiting
+// share a commit, and so one sync to disk, each with its own savepoint and version.
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { unauthenticated } from "../utils/errors.js";
+import { Changes } from "./changes.js";
+import { openStation } from "./station.js";
+
+const LARGEST_BATCH = 200;
+
+// The session was checked before the write joined the queue, and may have ended since.
+async function currentUser(run, { sessionId }) {
+	const [user] = await run(
+		`SELECT u.id, u."orgId", u.role, u."employeeId" FROM sessions s
+			JOIN users u ON u.id = s."userId" WHERE s.id = $1 AND u.active`,
+		[sessionId],
+	);
+	if (!user) throw unauthenticated();
+	return user;
+}
+
+export function createWriteQueue({ database, afterWrite, onCommit, log }) {
+	const lanes = new Map();
+
+	async function runJob(run, job, batch) {
+		const changes = new Changes(batch.lastVersion + 1);
+		const user = job.auth && (await currentUser(run, job.auth));
+		const station = openStation(database, { run, organisation: batch.organisation, user, changes });
+		let result = await job.work(station);
+		if (changes.all().length > 0) await afterWrite(station);
+		if (job.finish) result = await job.finish(station, result);
+
+		for (const change of changes.all()) {
+			batch.changes.add(change);
+			batch.lastVersion = changes.version;
+			if (change.kind === "organisations") batch.organisation = change.after;
+		}
+		return result;
+	}
+
+	async function runBatch(run, orgId, jobs) {
+		await jobs[0].prelude?.(run);
+		await database.lock(run, orgId);
+		const organisation = await database.tablesIn({ run, orgId }).organisations.require(orgId);
+		const { lastVersion } = organisation;
+		const batch = {
+			organisation,
+			firstVersion: lastVersion + 1,
+			lastVersion,
+			changes: new Changes(),
+		};
+
+		for (const job of jobs) {
+			await run("SAVEPOINT job", []);
+			try {
+				const result = await runJob(run, job, batch);
+				job.settle = () => job.resolve(result);
+			} catch (error) {
+				job.settle = () => job.reject(error);
+				// A prelude has no savepoint of its own, and some faults end the whole transaction.
+				if (job.prelude) throw error;
+				await Promise.resolve()
+					.then(() => run("ROLLBACK TO SAVEPOINT job", []))
+					.catch(() => Promise.reject(error));
+			}
+			await run("RELEASE SAVEPOINT job", []);
+		}
+		if (batch.lastVersion > lastVersion) {
+			const sql = `UPDATE organisations SET "lastVersion" = $2 WHERE id = $1`;
+			await run(sql, [orgId, batch.lastVersion]);
+		}
+		return batch;
+	}
+
+	function announce({ organisation: { id, epoch, timeZone }, changes, ...versions }) {
+		if (versions.lastVersion < versions.firstVersion) return;
+		try {
+			onCommit({ organisation: { id, epoch, timeZone }, ...versions, changes: changes.all() });
+		} catch (error) {
+			// The writes are stored, so their authors must still hear that they succeeded.
+			log.error({ err: error }, "A commit could not be sent to devices");
+		}
+	}
+
+	async function drain(orgId, waiting) {
+		while (waiting.length > 0) {
+			// Lets requests that have already arrived join this commit.
+			await nextTurn();
+			const jobs = waiting.splice(0, LARGEST_BATCH);
+			try {
+				announce(await database.write((run) => runBatch(run, orgId, jobs)));
+				for (const job of jobs) job.settle();
+			} catch (error) {
+				for (const job of jobs) job.reject(error);
+			}
+		}
+		lanes.delete(orgId);
+	}
+
+	return {
+		// Runs work(station) and gives its result once it is on disk. Options:
+		//   auth     the session that asks; without it the station itself is acting
+		//   finish   (station, result) => result, once the write's summaries are refreshed
+		//   prelude  (run), before the organisation's row is read; for the write that creates it
+		write: (orgId, work, options) =>
+			new Promise((resolve, reject) => {
+				const job = { ...options, work, resolve, reject };
+				if (lanes.has(orgId)) lanes.get(orgId).waiting.push(job);
+				else {
+					const waiting = [job];
+					lanes.set(orgId, { waiting, drained: drain(orgId, waiting) });
+				}
+			}),
+
+		idle: () => Promise.all([...lanes.values()].map(({ drained }) => drained)),
+	};
+}

@@ -1,0 +1,39 @@
+// A device holds two days of assignments, so each driver's habit is worked out here.
+import { addDays } from "../../rules/dates.js";
+import { summaryId } from "../../rules/ids.js";
+import { HABIT_DAYS, habitOf } from "../../rules/vans.js";
+
+const firstDay = ({ today }) => addDays(today, 1 - HABIT_DAYS);
+
+async function refresh(station, employeeIds) {
+	const { db, organisation, run, today } = station;
+	for (const employeeId of new Set(employeeIds)) {
+		const recent = await run(
+			`SELECT date, "vehicleId" FROM "vanAssignments"
+				WHERE "orgId" = $1 AND "employeeId" = $2 AND date BETWEEN $3 AND $4`,
+			[organisation.id, employeeId, firstDay(station), today],
+		);
+		const id = summaryId("usualVans", employeeId);
+		const stored = await db.usualVans.get(id);
+		if (recent.length > 0) await db.usualVans.put({ id, employeeId, habit: habitOf(recent) });
+		else if (stored) await db.usualVans.remove(stored);
+	}
+}
+
+export function afterWrite(station) {
+	const counted = station.changes
+		.rowsOf("vanAssignments")
+		.filter(({ date }) => date <= station.today && date >= firstDay(station));
+	return refresh(
+		station,
+		counted.map(({ employeeId }) => employeeId),
+	);
+}
+
+export async function newDay(station) {
+	const everyone = await station.db.employees.find();
+	await refresh(
+		station,
+		everyone.map(({ id }) => id),
+	);
+}
