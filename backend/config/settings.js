@@ -1,29 +1,69 @@
-import { resolve } from "node:path";
+import { resolve, sep } from "node:path";
 import { z } from "zod";
+import { OperatorError } from "../utils/operatorError.js";
 
-const environment = z.object({
-	PORT: z.coerce.number().int().min(0).max(65535).default(4700),
-	HOST: z.string().default("127.0.0.1"),
-	DATA_DIR: z.string().default("./data"),
-	DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-	PUBLIC_URL: z.url({ protocol: /^https$/ }).optional(),
-	OPEN_SIGNUP: z.stringbool().default(false),
-	DRAFT_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
-	LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
-});
+const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"];
+
+// PUBLIC_URL is read as settings.publicUrl, and so on. `expected` completes "PORT must be…".
+export const SETTINGS = {
+	PORT: {
+		schema: z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(65535)).default(4700),
+		expected: "a whole number from 0 to 65535",
+		help: "The port to listen on (4700)",
+	},
+	HOST: {
+		schema: z.string().default("127.0.0.1"),
+		help: "The address to listen on (127.0.0.1)",
+	},
+	DATA_DIR: {
+		schema: z
+			.string()
+			.default("./data")
+			.transform((folder) => resolve(folder))
+			.refine((folder) => !folder.split(sep).includes("node_modules")),
+		expected: "a folder outside node_modules, which npm may erase",
+		help: "The embedded database and the photos (./data)",
+	},
+	DATABASE_URL: {
+		schema: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+		expected: "an address such as postgres://user:password@host/database",
+		help: "PostgreSQL in place of the embedded database",
+	},
+	PUBLIC_URL: {
+		schema: z
+			.url({ protocol: /^https$/, abort: true })
+			.refine((url) => new URL(url).href === `${new URL(url).origin}/`)
+			.transform((url) => new URL(url).origin)
+			.optional(),
+		expected: "an https address with no path, such as https://ops.example.com",
+		help: "The https address that people use",
+	},
+	OPEN_SIGNUP: {
+		schema: z.stringbool().default(false),
+		expected: "true or false",
+		help: "Allow more than one organisation (false)",
+	},
+	DRAFT_MODEL_URL: {
+		schema: z.url({ protocol: /^https?$/ }).optional(),
+		expected: "an http or https address",
+		help: "Your own language model server, for coaching drafts",
+	},
+	LOG_LEVEL: {
+		schema: z.enum(LOG_LEVELS).default("info"),
+		expected: `one of ${LOG_LEVELS.join(", ")}`,
+		help: `${LOG_LEVELS.join(", ")} (info)`,
+	},
+};
+
+const keyOf = (name) => name.toLowerCase().replace(/_(.)/g, (_gap, letter) => letter.toUpperCase());
 
 export function readSettings(variables) {
-	const given = Object.entries(variables).filter(([, value]) => value !== "");
-	const { data, error } = environment.safeParse(Object.fromEntries(given));
-	if (error) throw new Error(`${error.issues[0].path[0]}: ${error.issues[0].message}`);
-	return {
-		port: data.PORT,
-		host: data.HOST,
-		dataDir: resolve(data.DATA_DIR),
-		databaseUrl: data.DATABASE_URL,
-		publicUrl: data.PUBLIC_URL,
-		openSignup: data.OPEN_SIGNUP,
-		draftModelUrl: data.DRAFT_MODEL_URL,
-		logLevel: data.LOG_LEVEL,
+	const read = ([name, { schema, expected }]) => {
+		const given = variables[name] ?? "";
+		const { data, error } = schema.safeParse(given === "" ? undefined : String(given));
+		// The value is left out of the message, since it may hold a password.
+		if (error) throw new OperatorError(`${name} must be ${expected}.`);
+		return [keyOf(name), data];
 	};
+	return Object.fromEntries(Object.entries(SETTINGS).map(read));
 }

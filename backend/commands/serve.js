@@ -1,0 +1,22 @@
+import { openServer } from "../server.js";
+
+// Serves until a signal asks it to stop. Gives the open server.
+export async function serve(settings) {
+	const server = await openServer(settings);
+	// Node's own report would print the error's message, which may hold a user's text.
+	process.on("uncaughtException", (err) => {
+		server.log.fatal({ err }, "The server stopped on a fault");
+		process.exit(1);
+	});
+	for (const signal of ["SIGINT", "SIGTERM"]) {
+		process.on(signal, () => server.close().then(() => process.exit(0)));
+	}
+	console.log(`Station Ops is ready at ${new URL("/app/", settings.publicUrl ?? server.url)}`);
+	return server;
+}
+
+export const command = {
+	name: "serve",
+	summary: "Serve the API, the socket and the web app",
+	run: ({ settings }) => serve(settings),
+};
