@@ -1,5 +1,7 @@
 import { dateIn } from "../../rules/dates.js";
 import { summaryId } from "../../rules/ids.js";
+import { weekFigures } from "../../rules/scores.js";
+import { latestScorecards } from "../services/scorecardService.js";
 
 // A count is null, which shows as a dash, until the station has had something to count.
 async function countOf(table, { counted, ever, before }) {
@@ -28,6 +30,13 @@ export async function newDay({ db, now, organisation: { id: orgId } }) {
 	});
 }
 
+async function refreshScores(station) {
+	const scores = (await latestScorecards(station)).map(({ overallScore }) => overallScore);
+	const id = summaryId("dashboards", station.organisation.id);
+	await station.db.dashboards.put({ id, ...weekFigures(scores) });
+}
+
 export async function afterWrite(station) {
 	if (station.changes.touch("organisations", "employees", "scheduleEntries")) await newDay(station);
+	if (station.changes.touch("scorecards")) await refreshScores(station);
 }

@@ -1,0 +1,31 @@
+import { randomUUID } from "node:crypto";
+import { conflict, invalid } from "../utils/errors.js";
+import { openThread, sendMessage } from "./chatService.js";
+
+export async function sendOutreach(station, values) {
+	const { actor, db } = station;
+	const { id: employeeId, fullName } = await db.employees.require(values.employeeId);
+	const scorecard = await db.scorecards.require(values.scorecardId);
+	if (scorecard.employeeId !== employeeId) {
+		throw invalid("scorecardId", "Choose one of this driver's own scorecards");
+	}
+	const [user] = await db.users.matching({ employeeId });
+	if (!user?.active) {
+		throw conflict(
+			"noAccount",
+			`${fullName} has no active account, so a message cannot reach them. Give them access first.`,
+		);
+	}
+	const thread = await openThread(station, { kind: "direct", memberIds: [user.id] });
+	const message = await sendMessage(station, {
+		clientId: randomUUID(),
+		threadId: thread.id,
+		text: values.sentText,
+	});
+	return db.outreach.insert({
+		...values,
+		sentAt: message.sentAt,
+		sentBy: actor.id,
+		messageId: message.id,
+	});
+}

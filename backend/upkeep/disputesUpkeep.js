@@ -1,0 +1,1 @@
+export { countDown as newDay } from "../services/disputeService.js";

@@ -1,0 +1,81 @@
+// The week list and the leaderboards. A write reads the weeks that it changed, the latest week and
+// one row of totals per driver, so it costs the same however long the history is.
+import { summaryId } from "../../rules/ids.js";
+import {
+	allTimeFigures,
+	leaderboardId,
+	MEASURES,
+	NO_TOTALS,
+	ranked,
+	SPANS,
+	totalsWith,
+} from "../../rules/leaderboard.js";
+import { weekFigures } from "../../rules/scores.js";
+import { latestScorecards } from "../services/scorecardService.js";
+
+async function refreshWeek({ db, organisation }, weekStart) {
+	const id = summaryId("scorecardWeeks", organisation.id, weekStart);
+	const scores = (await db.scorecards.matching({ weekStart })).map((card) => card.overallScore);
+	if (scores.length > 0) {
+		await db.scorecardWeeks.put({ id, weekStart, count: scores.length, ...weekFigures(scores) });
+	} else await db.scorecardWeeks.remove(await db.scorecardWeeks.require(id));
+}
+
+async function adjustTotals({ db }, { before, after }) {
+	const { employeeId } = after ?? before;
+	const [stored] = await db.scoreTotals.matching({ employeeId });
+	let totals = stored ?? NO_TOTALS;
+	if (before) totals = totalsWith(totals, before, -1);
+	if (after) totals = totalsWith(totals, after, 1);
+	if (stored) await db.scoreTotals.update(stored, totals);
+	else await db.scoreTotals.insert({ employeeId, ...totals });
+}
+
+async function refreshBoards(station) {
+	const { db, organisation } = station;
+	const latest = await latestScorecards(station);
+	const everyone = await db.scoreTotals.find();
+	if (everyone.length === 0) return;
+	const active = await db.employees.matching({ status: "active" });
+	const names = new Map(active.map(({ id, fullName }) => [id, fullName]));
+	const figures = {
+		week: latest.map(({ employeeId, overallScore, packagesDelivered }) => ({
+			employeeId,
+			score: overallScore,
+			packages: packagesDelivered,
+		})),
+		all: everyone.map((totals) => ({ employeeId: totals.employeeId, ...allTimeFigures(totals) })),
+	};
+	for (const span of SPANS) {
+		for (const by of MEASURES) {
+			const entries = figures[span]
+				.map(({ employeeId, [by]: value }) => ({
+					employeeId,
+					fullName: names.get(employeeId),
+					value,
+				}))
+				.filter(({ fullName, value }) => fullName !== undefined && value !== null);
+			await db.leaderboards.put({
+				id: leaderboardId(organisation.id, { by, span }),
+				by,
+				span,
+				weekStart: span === "week" ? (latest[0]?.weekStart ?? null) : null,
+				entries: ranked(entries),
+			});
+		}
+	}
+}
+
+const altersListing = ({ kind, before, after }) =>
+	kind === "employees" &&
+	before &&
+	(before.fullName !== after?.fullName || before.status !== after?.status);
+
+export async function afterWrite(station) {
+	const changes = station.changes.all();
+	const scored = changes.filter(({ kind }) => kind === "scorecards");
+	for (const change of scored) await adjustTotals(station, change);
+	const weeks = new Set(scored.map(({ before, after }) => (after ?? before).weekStart));
+	for (const weekStart of weeks) await refreshWeek(station, weekStart);
+	if (scored.length > 0 || changes.some(altersListing)) await refreshBoards(station);
+}

@@ -1,0 +1,10 @@
+import { addDays } from "../../../rules/dates.js";
+import { compareText } from "../../../rules/naturalOrder.js";
+import { dayAndMonth, fullDate } from "../../utils/dates.js";
+
+// With its year, since scorecards go back further than one.
+export const weekName = (weekStart) =>
+	`${dayAndMonth(weekStart)} – ${fullDate(addDays(weekStart, 6))}`;
+
+export const newestWeekFirst = (rows) =>
+	[...rows].sort((a, b) => compareText(b.weekStart, a.weekStart));
