@@ -1,1 +1,18 @@
-export const screens = [];
+import { SIGN_IN_PATH } from "../../../rules/accessLinks.js";
+
+export const screens = [
+	{
+		name: "SignIn",
+		path: SIGN_IN_PATH,
+		title: "Sign in",
+		signedOut: true,
+		load: () => import("./SignInScreen.js"),
+	},
+	{
+		name: "CreateOrganisation",
+		path: "create-organisation",
+		title: "Create organisation",
+		signedOut: true,
+		load: () => import("./CreateOrganisationScreen.js"),
+	},
+];

@@ -1,0 +1,30 @@
+import { useRef, useState } from "react";
+import { useClient } from "../../store/hooks.js";
+
+const NEEDS_CONNECTION = "This needs a connection, and the server cannot be reached. Try again.";
+
+// Access changes never wait in the outbox: whoever makes one must know that it has happened.
+// `send(request)` gives the answer, or null with `error` set.
+export function useOnlineAction() {
+	const client = useClient();
+	const isSending = useRef(false);
+	const [state, setState] = useState({ busy: false, error: null });
+
+	async function send(request) {
+		if (isSending.current) return null;
+		isSending.current = true;
+		setState({ busy: true, error: null });
+		try {
+			const answer = await client.request(request);
+			setState({ busy: false, error: null });
+			return answer;
+		} catch ({ status, message }) {
+			setState({ busy: false, error: status === 0 ? NEEDS_CONNECTION : message });
+			return null;
+		} finally {
+			isSending.current = false;
+		}
+	}
+
+	return { ...state, send };
+}

@@ -1,0 +1,73 @@
+import { newOrganisationSchema } from "../../../rules/schemas/access.js";
+import { Button } from "../../components/Button.js";
+import { EntryPage } from "../../components/EntryPage.js";
+import { SubmitButton } from "../../components/form/SubmitButton.js";
+import { TextField } from "../../components/form/TextField.js";
+import { useStationForm } from "../../components/form/useStationForm.js";
+import { Notice } from "../../components/Notice.js";
+import { Panel } from "../../components/Panel.js";
+import { landOn } from "../../navigation/arrival.js";
+import { deviceTimeZone } from "../../services/device/deviceTimeZone.js";
+import { useClient } from "../../store/hooks.js";
+import { NewPasswordField } from "./NewPasswordField.js";
+import { TimeZoneField } from "./TimeZoneField.js";
+import { useEntrance } from "./useEntrance.js";
+
+const BLANK = { name: "", fullName: "", email: "", password: "", setupCode: "" };
+
+function OrganisationForm({ needsSetupCode }) {
+	const client = useClient();
+	const form = useStationForm({
+		schema: newOrganisationSchema,
+		defaults: { ...BLANK, timeZone: deviceTimeZone },
+		async onSubmit(values) {
+			landOn("InviteStaff", { welcome: "1" });
+			await client.signIn("/organisations", values).catch((error) => {
+				landOn(null);
+				throw error;
+			});
+		},
+	});
+
+	return (
+		<Panel>
+			<TextField
+				form={form}
+				name="name"
+				label="Business name"
+				kind="name"
+				icon="business-outline"
+			/>
+			<TimeZoneField form={form} hint="Roll call opens at 17:00 in this zone." />
+			<TextField form={form} name="fullName" label="Your name" kind="name" icon="person-outline" />
+			<TextField form={form} name="email" label="Email" kind="email" />
+			<NewPasswordField form={form} label="Choose a password" submits />
+			{needsSetupCode && (
+				<TextField
+					form={form}
+					name="setupCode"
+					label="Set-up code"
+					kind="code"
+					icon="key-outline"
+					hint="The server printed it when it started."
+					submits
+				/>
+			)}
+			<SubmitButton form={form} label="Create organisation" />
+		</Panel>
+	);
+}
+
+export function CreateOrganisationScreen({ navigation }) {
+	const { canCreate, needsSetupCode } = useEntrance();
+	return (
+		<EntryPage title="Create organisation" caption="You will be its owner, and invite the others.">
+			{canCreate === false ? (
+				<Notice text="This server already has its organisation. Ask its owner for access." />
+			) : (
+				<OrganisationForm needsSetupCode={needsSetupCode} />
+			)}
+			<Button variant="quiet" label="Back to Sign in" onPress={() => navigation.popTo("SignIn")} />
+		</EntryPage>
+	);
+}
