@@ -1,6 +1,6 @@
 import compression from "compression";
 import express from "express";
-import { answerError } from "./middleware/answerError.js";
+import { answerError, routeOf } from "./middleware/answerError.js";
 import { securityHeaders } from "./middleware/securityHeaders.js";
 import { webApp } from "./middleware/webApp.js";
 import { apiRouter } from "./routes/index.js";
@@ -13,9 +13,20 @@ function stampAnswer(_request, response, next) {
 	next();
 }
 
+const logAnswers = (log) => (request, response, next) => {
+	const began = performance.now();
+	response.on("finish", () => {
+		const ms = Math.round(performance.now() - began);
+		log.debug({ route: routeOf(request), status: response.statusCode, ms }, "Answered");
+	});
+	next();
+};
+
 export function createApp(server) {
 	const app = express();
 	app.set("etag", false);
+	app.set("trust proxy", server.settings.trustedProxies);
+	if (server.log.isLevelEnabled("debug")) app.use(logAnswers(server.log));
 	app.use(securityHeaders(server.settings), stampAnswer, compression());
 	app.use(apiRouter(server), webApp());
 	app.use((_request, _response, next) => next(notFound("route")));

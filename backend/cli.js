@@ -5,6 +5,7 @@
 //   run({ settings, positionals, values })
 import { existsSync } from "node:fs";
 import { parseArgs } from "node:util";
+import { describeOutage } from "./config/outage.js";
 import { readSettings, SETTINGS } from "./config/settings.js";
 import { VERSION } from "./config/version.js";
 import { Refusal } from "./utils/errors.js";
@@ -52,6 +53,7 @@ async function main(args) {
 const explainsItself = (error) =>
 	error instanceof OperatorError ||
 	error instanceof Refusal ||
+	describeOutage(error) ||
 	error.syscall ||
 	/^(ERR_PARSE_ARGS|SQLITE)_/.test(error.code);
 

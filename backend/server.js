@@ -1,23 +1,50 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
-import pino from "pino";
+import { setTimeout as sleep } from "node:timers/promises";
 import { Server as SocketServer } from "socket.io";
 import { createApp } from "./app.js";
 import { openDatabase } from "./config/database.js";
+import { lockData } from "./config/dataLock.js";
+import { listen, serveRequests } from "./config/listening.js";
+import { createLog } from "./config/log.js";
+import { createListener } from "./config/transport.js";
 import { createAnswerCache } from "./controllers/reusedAnswers.js";
 import { createRateLimits } from "./middleware/rateLimits.js";
 import { serveSockets } from "./socket.js";
+import { createGapWatch } from "./sync/gapWatch.js";
 import { createHub } from "./sync/hub.js";
+import { openRelay } from "./sync/relay.js";
 import { createWriteQueue } from "./sync/writeQueue.js";
 import { afterWrite, settleDay, startTimers } from "./upkeep/index.js";
 
-// Opens the database and serves the API, the socket and the web app on one port.
-export async function openServer(settings) {
-	const log = pino({ level: settings.logLevel });
+const SOCKET_GOODBYE_MS = 1000;
+
+// Opens each part in turn, and hands `atClose` what closes it.
+async function assemble(settings, { allowUnencrypted, log = createLog(settings) }, atClose) {
+	const listener = createListener(settings, { allowUnencrypted });
+	if (!settings.databaseUrl) atClose(lockData(settings.dataDir));
 	const database = await openDatabase(settings);
+	atClose(database.close);
+
 	const io = new SocketServer({ serveClient: false });
 	const hub = createHub(io);
-	const queue = createWriteQueue({ database, afterWrite, onCommit: hub.deliver, log });
+	const gaps = createGapWatch({ database, hub, log });
+	function deliver(commit) {
+		hub.deliver(commit);
+		gaps.heard(commit);
+	}
+	const relay = database.isEmbedded ? null : await openRelay({ settings, io, log }, deliver);
+	if (relay) atClose(relay.close);
+	// A phone that has lost its signal never answers the goodbye.
+	atClose(() => Promise.race([io.close(), sleep(SOCKET_GOODBYE_MS, null, { ref: false })]));
+
+	function onCommit(commit) {
+		relay?.send(commit);
+		deliver(commit);
+	}
+	const queue = createWriteQueue({ database, afterWrite, onCommit, log });
+	atClose(queue.idle);
+	await gaps.start();
+	atClose(gaps.stop);
+
 	const server = {
 		settings,
 		log,
@@ -25,27 +52,34 @@ export async function openServer(settings) {
 		io,
 		hub,
 		queue,
-		limits: createRateLimits(),
+		limits: createRateLimits(database),
 		answers: createAnswerCache(),
 		settleDay: (orgId) => queue.write(orgId, settleDay),
 	};
+	const timers = startTimers(server);
+	atClose(timers.stop);
+	await timers.runAll();
 
-	const listener = createServer(createApp(server));
+	atClose(serveRequests(listener, createApp(server)));
 	io.attach(listener);
 	serveSockets(server);
-	const timers = startTimers(server);
+	return Object.assign(server, { url: await listen(listener, settings), runTimers: timers.runAll });
+}
 
-	async function close() {
-		await timers.stop();
-		const closed = io.close();
-		await queue.idle();
-		listener.closeAllConnections();
-		await closed;
-		await database.close();
+// Opens the database and serves the API, the socket and the web app on one port.
+export async function openServer(settings, options = {}) {
+	const closers = [];
+	let closing;
+	async function closeInReverse() {
+		while (closers.length > 0) await closers.pop()();
 	}
+	const close = () => (closing ??= closeInReverse());
 
-	await timers.runAll();
-	await once(listener.listen(settings.port, settings.host), "listening");
-	const url = `http://${settings.host}:${listener.address().port}`;
-	return Object.assign(server, { url, runTimers: timers.runAll, close });
+	try {
+		const server = await assemble(settings, options, (closer) => closers.push(closer));
+		return Object.assign(server, { close });
+	} catch (error) {
+		await close();
+		throw error;
+	}
 }

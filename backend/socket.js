@@ -32,7 +32,7 @@ function answerEvents(server, socket, token) {
 				await server.limits.spend("events", socket.data.auth.id);
 				acknowledge(await handle(server, await authenticate(server, token), given[0]));
 			} catch (error) {
-				acknowledge({ error: describeError(error, server.log) });
+				acknowledge({ error: describeError(error, server.log, event) });
 			}
 		});
 	}

@@ -1,8 +1,8 @@
 import { openServer } from "../server.js";
 
 // Serves until a signal asks it to stop. Gives the open server.
-export async function serve(settings) {
-	const server = await openServer(settings);
+export async function serve(settings, options) {
+	const server = await openServer(settings, options);
 	// Node's own report would print the error's message, which may hold a user's text.
 	process.on("uncaughtException", (err) => {
 		server.log.fatal({ err }, "The server stopped on a fault");

@@ -1,17 +1,33 @@
 import { defineModels } from "../models/index.js";
-import { openEmbeddedEngine } from "./embeddedEngine.js";
+import { embeddedFile, openEmbeddedEngine } from "./embeddedEngine.js";
 import { migrate } from "./migrate.js";
 import { openPostgresEngine } from "./postgresEngine.js";
+import { newSafetyCopy } from "./safetyCopies.js";
 
 // Both engines give the same things:
 //   query(sql, values)  one read, outside any transaction
 //   read(work)          work(run) sees the database at one moment
 //   write(work)         work(run) commits or not as a whole
 //   lock(run, name)     inside a write, waits for others that hold the same name
-export async function openDatabase(settings) {
-	const engine = settings.databaseUrl ? openPostgresEngine(settings) : openEmbeddedEngine(settings);
+//   changeSchema(work)  work(sequelize) commits or not as a whole, in one process at a time
+export const openEngine = (settings) =>
+	settings.databaseUrl ? openPostgresEngine(settings) : openEmbeddedEngine(settings);
+
+export async function withEngine(settings, work) {
+	const engine = openEngine(settings);
 	try {
-		await migrate(engine);
+		return await work(engine);
+	} finally {
+		await engine.close();
+	}
+}
+
+export async function openDatabase(settings) {
+	const engine = openEngine(settings);
+	const beforeUpgrade = () =>
+		engine.copyTo?.(embeddedFile(newSafetyCopy(settings.dataDir, "upgrade")));
+	try {
+		await migrate(engine, { beforeUpgrade });
 	} catch (error) {
 		await engine.close();
 		throw error;

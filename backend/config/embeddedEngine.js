@@ -35,6 +35,14 @@ export function openEmbeddedEngine({ dataDir }) {
 		logging: false,
 	});
 
+	// SQLite has one writer, and waiting for its lock would block the whole process.
+	function inTurn(work) {
+		const turn = lastWrite.then(work);
+		lastWrite = turn.catch(() => {});
+		return turn;
+	}
+	const write = (work) => inTurn(() => transact(writer, "BEGIN IMMEDIATE", work));
+
 	return {
 		sequelize,
 		isEmbedded: true,
@@ -50,12 +58,24 @@ export function openEmbeddedEngine({ dataDir }) {
 			}
 		},
 
-		// SQLite has one writer, and waiting for its lock would block the whole process.
-		write(work) {
-			const turn = lastWrite.then(() => transact(writer, "BEGIN IMMEDIATE", work));
-			lastWrite = turn.catch(() => {});
-			return turn;
-		},
+		write,
+		changeSchema: (work) => write(() => work(sequelize)),
+
+		// A whole, compact copy as of the last commit.
+		copyTo: (target) => lookups.handle.prepare("VACUUM INTO ?").run(target),
+
+		// The write-ahead log holds earlier states of rows, erased ones too. While someone is reading
+		// it cannot be emptied, and that is left for the next time rather than waited for.
+		emptyLog: () =>
+			inTurn(() => {
+				const patience = writer.handle.pragma("busy_timeout", { simple: true });
+				writer.handle.pragma("busy_timeout = 0");
+				try {
+					writer.handle.pragma("wal_checkpoint(TRUNCATE)");
+				} finally {
+					writer.handle.pragma(`busy_timeout = ${patience}`);
+				}
+			}),
 
 		// Writes already take turns here.
 		lock() {},

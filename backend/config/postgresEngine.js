@@ -1,18 +1,43 @@
+import pg from "pg";
 import { Sequelize } from "sequelize";
+import { DatabaseDown } from "./outage.js";
+
+export const connectionOptions = (applicationName) => ({
+	application_name: applicationName,
+	connectionTimeoutMillis: 5000,
+	keepAlive: true,
+	// A process that freezes inside a write must not hold its station's lock for ever.
+	idle_in_transaction_session_timeout: 60_000,
+});
+
+const connect = (databaseUrl) =>
+	new Sequelize(databaseUrl, {
+		logging: false,
+		pool: { max: 10, acquire: 15_000 },
+		dialectOptions: connectionOptions("station-ops"),
+	});
+
+// A DatabaseError is PostgreSQL's verdict on a statement. Any other means that none came.
+function throwAsOutage(error) {
+	throw error instanceof pg.DatabaseError ? error : new DatabaseDown(error);
+}
+
+const lock = (run, name) => run("SELECT pg_advisory_xact_lock(hashtext($1))", [name]);
 
 export function openPostgresEngine({ databaseUrl }) {
-	const sequelize = new Sequelize(databaseUrl, { logging: false, pool: { max: 10 } });
+	const sequelize = connect(databaseUrl);
 	const pool = sequelize.connectionManager;
 	const statementNames = new Map();
 
 	// SQL that comes with a list of values repeats, so each connection prepares it once.
 	const runOn = (connection) => async (text, values) => {
 		if (values && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-		return (await connection.query({ name: statementNames.get(text), text, values })).rows;
+		const statement = { name: statementNames.get(text), text, values };
+		return (await connection.query(statement).catch(throwAsOutage)).rows;
 	};
 
 	async function withConnection(work) {
-		const connection = await pool.getConnection();
+		const connection = await pool.getConnection().catch(throwAsOutage);
 		try {
 			return await work(runOn(connection));
 		} finally {
@@ -40,7 +65,24 @@ export function openPostgresEngine({ databaseUrl }) {
 		query: (sql, values) => withConnection((run) => run(sql, values)),
 		read: transact("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY"),
 		write: transact("BEGIN"),
-		lock: (run, name) => run("SELECT pg_advisory_xact_lock(hashtext($1))", [name]),
+		lock,
+
+		// Migrations get a Sequelize of their own, whose every query joins the one transaction.
+		async changeSchema(work) {
+			await withConnection(() => {});
+			const scoped = connect(databaseUrl);
+			const query = scoped.query.bind(scoped);
+			try {
+				return await scoped.transaction(async (transaction) => {
+					scoped.query = (sql, options) => query(sql, { ...options, transaction });
+					await lock((sql, bind) => scoped.query(sql, { bind }), "migrations");
+					return work(scoped);
+				});
+			} finally {
+				await scoped.close();
+			}
+		},
+
 		close: () => sequelize.close(),
 	};
 }

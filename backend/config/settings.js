@@ -1,6 +1,7 @@
 import { resolve, sep } from "node:path";
 import { z } from "zod";
 import { OperatorError } from "../utils/operatorError.js";
+import { readTransport, transportVariables } from "./transport.js";
 
 const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"];
 
@@ -38,6 +39,16 @@ export const SETTINGS = {
 		expected: "an https address with no path, such as https://ops.example.com",
 		help: "The https address that people use",
 	},
+	TLS_PROXY: {
+		schema: transportVariables.TLS_PROXY,
+		expected: "true, or the number of proxies in front of the server (1 to 9)",
+		help: "true when an https proxy stands in front (false)",
+	},
+	TLS_CERT_FILE: {
+		schema: transportVariables.TLS_CERT_FILE,
+		help: "A PEM certificate, to serve https with no proxy",
+	},
+	TLS_KEY_FILE: { schema: transportVariables.TLS_KEY_FILE, help: "That certificate's key" },
 	OPEN_SIGNUP: {
 		schema: z.stringbool().default(false),
 		expected: "true or false",
@@ -48,6 +59,7 @@ export const SETTINGS = {
 		expected: "an http or https address",
 		help: "Your own language model server, for coaching drafts",
 	},
+	DRAFT_MODEL_NAME: { schema: z.string().optional(), help: "The model to ask that server for" },
 	LOG_LEVEL: {
 		schema: z.enum(LOG_LEVELS).default("info"),
 		expected: `one of ${LOG_LEVELS.join(", ")}`,
@@ -63,7 +75,11 @@ export function readSettings(variables) {
 		const { data, error } = schema.safeParse(given === "" ? undefined : String(given));
 		// The value is left out of the message, since it may hold a password.
 		if (error) throw new OperatorError(`${name} must be ${expected}.`);
-		return [keyOf(name), data];
+		return [name, data];
 	};
-	return Object.fromEntries(Object.entries(SETTINGS).map(read));
+	const values = Object.entries(SETTINGS).map(read);
+	return {
+		...Object.fromEntries(values.map(([name, value]) => [keyOf(name), value])),
+		...readTransport(Object.fromEntries(values)),
+	};
 }

@@ -10,6 +10,8 @@ export function openSqlite(file) {
 	handle.pragma("synchronous = FULL");
 	handle.pragma("foreign_keys = ON");
 	handle.pragma("temp_store = MEMORY");
+	// Erased rows are overwritten, not merely unlinked.
+	handle.pragma("secure_delete = ON");
 	const statements = new Map();
 
 	function run(sql, values) {

@@ -50,6 +50,8 @@ export function createHub(io) {
 
 		listeners: () => [...stations.values()].flatMap(({ listeners }) => [...listeners]),
 
+		listenersOf: (orgId) => [...(stations.get(orgId)?.listeners ?? [])],
+
 		// A commit is { organisation: { id, epoch, timeZone }, firstVersion, lastVersion, changes }.
 		deliver({ organisation, changes }) {
 			const station = stations.get(organisation.id);
