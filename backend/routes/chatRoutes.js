@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { messageSchema, threadSchema } from "../../rules/schemas/chat.js";
 import { date, id, oneOf } from "../../rules/schemas/fields.js";
-import { openThread, sendMessage } from "../services/chatService.js";
-import { requireVisible } from "../sync/views.js";
+import { messagesIn, openThread, sendMessage } from "../services/chatService.js";
 import { resource } from "./resource.js";
 
 const abilities = { read: "chat.use", write: "chat.use" };
@@ -26,14 +25,8 @@ export const routes = [
 		kind: "messages",
 		abilities,
 		schema: messageSchema,
-		query: z.object({ threadId: id() }),
-		list: {
-			by: "sentAt",
-			newestFirst: true,
-			where: async ({ threadId }, station) => ({
-				threadId: (await requireVisible(station, "threads", threadId)).id,
-			}),
-		},
+		query: z.object({ threadId: id(), around: id().optional() }),
+		list: { by: "sentAt", newestFirst: true, where: messagesIn },
 		create: sendMessage,
 		edit: null,
 	}),

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { Op } from "sequelize";
 import { toTimestamp } from "../../rules/dates.js";
 import { messageIdOf, threadIdOf } from "../../rules/ids.js";
+import { MESSAGES_AFTER_FOUND } from "../../rules/schemas/chat.js";
 import { requireVisible } from "../sync/views.js";
 import { invalid } from "../utils/errors.js";
 
@@ -15,6 +17,18 @@ export async function openThread(station, { kind, date, memberIds }) {
 	const members = [...new Set([station.actor.id, ...memberIds])].sort();
 	for (const id of members) await station.db.users.require(id);
 	return ensureThread(station, { kind, memberIds: members });
+}
+
+// The condition for a thread's messages: all of them, or those up to a few past `around`.
+export async function messagesIn(station, { threadId, around }) {
+	await requireVisible(station, "threads", threadId);
+	if (!around) return { threadId };
+	const found = await requireVisible(station, "messages", around);
+	const replies = await station.db.messages.find(
+		{ threadId, sentAt: { [Op.gt]: found.sentAt } },
+		{ order: ["sentAt"], limit: MESSAGES_AFTER_FOUND },
+	);
+	return { threadId, sentAt: { [Op.lte]: (replies.at(-1) ?? found).sentAt } };
 }
 
 async function addMessage({ db, now, organisation, run }, thread, message) {

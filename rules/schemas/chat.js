@@ -3,6 +3,9 @@ import { date, id, oneOf, orBlank, photoUrl, text } from "./fields.js";
 
 export const MESSAGE_LENGTH = 4000;
 
+// A thread that is opened at a search result shows this many of the replies.
+export const MESSAGES_AFTER_FOUND = 3;
+
 export const threadSchema = z
 	.object({
 		kind: oneOf(["direct", "rollCall"]),

@@ -1,0 +1,122 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { Avatar } from "../../components/Avatar.js";
+import { Icon } from "../../components/Icon.js";
+import { Column, Row } from "../../components/Layout.js";
+import { Txt } from "../../components/Txt.js";
+import { radius, space, themedStyles } from "../../theme/index.js";
+import { DeliveryState } from "./DeliveryState.js";
+import { isSent } from "./timeline.js";
+
+const AVATAR = 30;
+
+function StationNotice({ message, time }) {
+	const styles = useStyles();
+	return (
+		<Row style={styles.notice}>
+			<Icon name="information-circle-outline" size={18} />
+			<Txt selectable variant="caption" tone="text" style={styles.noticeWords}>
+				{message.text}
+			</Txt>
+			<Txt variant="caption">{time}</Txt>
+		</Row>
+	);
+}
+
+function Bubble({ message, isOwn }) {
+	const styles = useStyles();
+	return (
+		<View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>
+			<Txt selectable tone={isOwn ? "onFill" : "text"}>
+				{message.text}
+			</Txt>
+		</View>
+	);
+}
+
+function OwnMessage({ message, time }) {
+	const styles = useStyles();
+	return (
+		<Column gap="xxs" style={styles.own}>
+			<Bubble isOwn message={message} />
+			<Row gap="xs" style={styles.state}>
+				{isSent(message) && <Txt variant="caption">{time}</Txt>}
+				<DeliveryState message={message} />
+			</Row>
+		</Column>
+	);
+}
+
+function OtherMessage({ message, sender, time, opensRun }) {
+	const styles = useStyles();
+	return (
+		<Row style={styles.other}>
+			<View style={styles.gutter}>{opensRun && <Avatar name={sender} size={AVATAR} />}</View>
+			<Column grow gap="xxs" style={styles.otherWords}>
+				{opensRun && (
+					<Row gap="xs" wrap>
+						<Txt variant="small">{sender}</Txt>
+						<Txt variant="caption">{time}</Txt>
+					</Row>
+				)}
+				<Bubble message={message} />
+			</Column>
+		</Row>
+	);
+}
+
+export const MessageRow = memo(function MessageRow({ day, isOwn, isFound, ...details }) {
+	const styles = useStyles();
+	const Body = isOwn ? OwnMessage : details.message.senderId ? OtherMessage : StationNotice;
+	return (
+		<View>
+			{day && (
+				<Txt variant="label" center style={styles.day}>
+					{day}
+				</Txt>
+			)}
+			<View
+				aria-current={isFound || undefined}
+				style={[styles.row, details.opensRun && styles.spaced, isFound && styles.found]}
+			>
+				<Body {...details} />
+			</View>
+		</View>
+	);
+});
+
+const useStyles = themedStyles((colors) => ({
+	day: { marginTop: space.lg },
+	row: { paddingHorizontal: space.md, paddingVertical: space.xxs },
+	spaced: { marginTop: space.sm },
+	found: {
+		paddingVertical: space.sm,
+		backgroundColor: colors.tones.amber.tint,
+		boxShadow: `inset 3px 0 0 ${colors.tones.amber.ink}`,
+	},
+	own: { alignItems: "flex-end", paddingLeft: "15%" },
+	state: { maxWidth: "100%" },
+	other: { alignItems: "flex-start", paddingRight: "8%" },
+	otherWords: { alignItems: "flex-start" },
+	gutter: { width: AVATAR },
+	bubble: {
+		maxWidth: "100%",
+		paddingHorizontal: space.md,
+		paddingVertical: space.sm,
+		borderRadius: radius.button,
+	},
+	ownBubble: { backgroundColor: colors.fill, borderBottomRightRadius: space.xs },
+	otherBubble: {
+		backgroundColor: colors.card,
+		borderWidth: 1,
+		borderColor: colors.tones.neutral.edge,
+		borderTopLeftRadius: space.xs,
+	},
+	notice: {
+		paddingHorizontal: space.md,
+		paddingVertical: space.sm,
+		borderRadius: radius.tile,
+		backgroundColor: colors.tones.neutral.tint,
+	},
+	noticeWords: { flex: 1 },
+}));

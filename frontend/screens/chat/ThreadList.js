@@ -1,0 +1,76 @@
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import { dateIn } from "../../../rules/dates.js";
+import { CountBadge } from "../../components/CountBadge.js";
+import { Column } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { RecordList } from "../../components/RecordList.js";
+import { Txt } from "../../components/Txt.js";
+import {
+	useClient,
+	useConnection,
+	useOrganisation,
+	useRecords,
+	useToday,
+	useViewer,
+} from "../../store/hooks.js";
+import { clockTime, dayAndMonth } from "../../utils/dates.js";
+import { listThreads } from "./threadOrder.js";
+import { useChatNames } from "./useChatNames.js";
+import { useUnreadByThread } from "./useUnread.js";
+
+export function ThreadList({ currentId, onOpen }) {
+	const client = useClient();
+	const { loaded } = useConnection();
+	const { timeZone } = useOrganisation();
+	const { id: viewerId, orgId } = useViewer() ?? {};
+	const today = useToday();
+	const threads = useRecords("threads");
+	const messages = useRecords("messages");
+	const unread = useUnreadByThread();
+	const { nameOf, describe } = useChatNames();
+	const listed = useMemo(
+		() => (loaded ? listThreads({ threads, messages, orgId, today }) : []),
+		[loaded, threads, messages, orgId, today],
+	);
+
+	function previewOf({ kind, last }) {
+		if (!last) return "No recent messages";
+		const words = last.text.slice(0, 120) || "Photo";
+		if (last.senderId === viewerId) return `You: ${words}`;
+		return last.senderId && kind !== "direct" ? `${nameOf(last.senderId)}: ${words}` : words;
+	}
+
+	function whenOf({ sentAt }) {
+		const date = dateIn(timeZone, Date.parse(sentAt));
+		return date === today ? clockTime(sentAt, timeZone) : dayAndMonth(date);
+	}
+
+	function renderRow(thread) {
+		const { closed: _closed, ...look } = describe(thread);
+		const count = unread[thread.id];
+		const preview = previewOf(thread);
+		return (
+			<ListRow
+				{...look}
+				label={[look.title, count && `${count} unread`, preview].filter(Boolean).join(", ")}
+				highlighted={thread.id === currentId}
+				trailing={
+					<Column gap="xxs" style={styles.trailing}>
+						{thread.last && <Txt variant="caption">{whenOf(thread.last)}</Txt>}
+						<CountBadge count={count} />
+					</Column>
+				}
+				onPress={() => onOpen({ threadId: thread.id, date: thread.date ?? undefined })}
+			>
+				<Txt variant="caption" tone={count ? "text" : "quiet"} numberOfLines={1}>
+					{preview}
+				</Txt>
+			</ListRow>
+		);
+	}
+
+	return <RecordList data={listed} renderRow={renderRow} onRefresh={() => client.refresh()} />;
+}
+
+const styles = StyleSheet.create({ trailing: { alignItems: "flex-end" } });

@@ -1,0 +1,167 @@
+import { useState } from "react";
+import { daysBetween } from "../../../rules/dates.js";
+import { DELETION_DAYS, deletionDueOn, ERASED_NAME, isErased } from "../../../rules/deletion.js";
+import { Button } from "../../components/Button.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { Row } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { OptionSheet } from "../../components/OptionSheet.js";
+import { RecordList } from "../../components/RecordList.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { Txt } from "../../components/Txt.js";
+import { useConfirm } from "../../context/ConfirmContext.js";
+import { useNotify } from "../../context/NotifyContext.js";
+import { useClient, useOrganisation, useRecord, useRecords, useToday } from "../../store/hooks.js";
+import { deleting } from "../../store/writes.js";
+import { dateAndTime, fullDate } from "../../utils/dates.js";
+import { plural, roleLabels } from "../../utils/words.js";
+import { requestDeletion } from "./requestDeletion.js";
+
+const isPending = ({ status }) => status === "pending";
+
+const mostUrgentFirst = (a, b) =>
+	isPending(b) - isPending(a) ||
+	(isPending(a) ? 1 : -1) * a.requestedAt.localeCompare(b.requestedAt);
+
+function countdownOf(daysLeft) {
+	if (daysLeft < 0) {
+		return { label: `${plural(-daysLeft, "day")} overdue`, icon: "alert-circle", tone: "red" };
+	}
+	const label = daysLeft === 0 ? "Due today" : `${plural(daysLeft, "day")} left`;
+	return { label, icon: "hourglass-outline", tone: daysLeft <= 7 ? "red" : "amber" };
+}
+
+function PendingRow({ request }) {
+	const client = useClient();
+	const confirm = useConfirm();
+	const notify = useNotify();
+	const today = useToday();
+	const name = useRecord("employees", request.employeeId)?.fullName ?? "";
+	const dueOn = deletionDueOn(request, useOrganisation().timeZone);
+	const [busy, setBusy] = useState(false);
+	const path = "/deletion-requests";
+
+	async function complete() {
+		const agreed = await confirm({
+			title: `Erase ${name}?`,
+			text: "Their account, name, contact details, notes, coaching and chat photos are erased, and they come off the roster. Messages, van and incident history stay, unnamed. This cannot be undone.",
+			confirmLabel: "Erase for good",
+			destructive: true,
+		});
+		if (!agreed) return;
+		setBusy(true);
+		try {
+			const body = { status: "done" };
+			await client.request({ method: "patch", path: `${path}/${request.id}`, body });
+			notify("Deletion completed");
+		} catch ({ status, message }) {
+			notify(status === 0 ? "Completing a deletion needs a connection." : message, { tone: "red" });
+			setBusy(false);
+		}
+	}
+
+	async function withdraw() {
+		const agreed = await confirm({
+			title: `Withdraw the request for ${name}?`,
+			text: "Do this only if they have changed their mind, or it was recorded by mistake.",
+			confirmLabel: "Withdraw request",
+		});
+		const label = "Withdraw a deletion request";
+		if (agreed) client.write(deleting({ label, kind: "deletionRequests", path, id: request.id }));
+	}
+
+	return (
+		<ListRow
+			avatar={name}
+			title={name}
+			caption={`Due by ${fullDate(dueOn)}`}
+			row={request}
+			trailing={<StatusChip {...countdownOf(daysBetween(today, dueOn))} />}
+		>
+			<Row wrap>
+				<Button
+					small
+					variant="destructive"
+					label="Complete"
+					aria-label={`Complete the deletion of ${name}`}
+					busy={busy}
+					disabled={request.pending}
+					onPress={complete}
+				/>
+				<Button
+					small
+					variant="quiet"
+					label="Withdraw"
+					aria-label={`Withdraw the request for ${name}`}
+					onPress={withdraw}
+				/>
+			</Row>
+		</ListRow>
+	);
+}
+
+function DoneRow({ request }) {
+	const { timeZone } = useOrganisation();
+	return (
+		<ListRow
+			icon="person-remove-outline"
+			tone="neutral"
+			title={ERASED_NAME}
+			caption={`Completed ${dateAndTime(request.completedAt, timeZone)}`}
+			trailing={<StatusChip label="Done" icon="checkmark-circle" tone="green" />}
+		/>
+	);
+}
+
+const renderRow = (request) =>
+	isPending(request) ? (
+		<PendingRow key={request.id} request={request} />
+	) : (
+		<DoneRow request={request} />
+	);
+
+function RecordRequestSheet({ requests, onClose }) {
+	const client = useClient();
+	const options = useRecords("employees")
+		.filter((person) => !isErased(person))
+		.filter(({ id }) => !requests.some(({ employeeId }) => employeeId === id))
+		.sort((a, b) => a.fullName.localeCompare(b.fullName))
+		.map(({ id, fullName, role, status }) => ({
+			value: id,
+			label: fullName,
+			avatar: fullName,
+			caption: status === "terminated" ? "Has left" : roleLabels[role],
+		}));
+
+	function record(employeeId) {
+		requestDeletion(client, "Record a deletion request", { employeeId });
+		onClose();
+	}
+
+	return <OptionSheet title="Who asked?" options={options} onChoose={record} onClose={onClose} />;
+}
+
+export function DeletionRequestsScreen() {
+	const client = useClient();
+	const requests = [...useRecords("deletionRequests")].sort(mostUrgentFirst);
+	const [isRecording, setIsRecording] = useState(false);
+	return (
+		<InnerPage scroll={false}>
+			<RecordList
+				data={requests}
+				renderRow={renderRow}
+				header={<Txt tone="quiet">{`Complete each request within ${DELETION_DAYS} days.`}</Txt>}
+				empty={{
+					icon: "shield-checkmark-outline",
+					title: "No requests",
+					text: "People ask from their Settings. If someone who can no longer sign in asks you, record it here.",
+				}}
+				add={{ label: "Record a request", onPress: () => setIsRecording(true) }}
+				onRefresh={() => client.refresh()}
+			/>
+			{isRecording && (
+				<RecordRequestSheet requests={requests} onClose={() => setIsRecording(false)} />
+			)}
+		</InnerPage>
+	);
+}
