@@ -1,10 +1,14 @@
 import { z } from "zod";
-import { byId, timestamp } from "../../rules/schemas/fields.js";
+import { byId, flag, timestamp } from "../../rules/schemas/fields.js";
 import { vehicleSchema } from "../../rules/schemas/vans.js";
 import { editVan, enrolVan } from "../services/fleetService.js";
-import { holdersAt } from "../services/holdingService.js";
+import { DRIVEN, holdersAt } from "../services/holdingService.js";
 import { presentAll } from "../sync/views.js";
 import { resource } from "./resource.js";
+
+const history = { method: "get", ability: "incidents.read", params: byId };
+
+const ofVan = async ({ id }, { db }) => ({ vehicleId: (await db.vehicles.require(id)).id });
 
 export const routes = [
 	...resource({
@@ -12,18 +16,35 @@ export const routes = [
 		kind: "vehicles",
 		abilities: { read: "fleet.read", write: "fleet.edit" },
 		schema: vehicleSchema,
+		editSchema: vehicleSchema.extend({ keepOutOfService: flag() }).partial(),
 		query: vehicleSchema.pick({ status: true }),
 		list: { by: "sortKey" },
 		create: enrolVan,
 		edit: editVan,
 	}),
 	{
-		method: "get",
+		...history,
+		path: "/vehicles/:id/status-changes",
+		summary: "List a van's status changes",
+		kind: "vehicleStatusChanges",
+		list: { by: "at", newestFirst: true, where: ofVan },
+	},
+	{
+		...history,
+		path: "/vehicles/:id/holdings",
+		summary: "List everyone who has had a van",
+		kind: "vanHoldings",
+		list: {
+			by: "heldFrom",
+			newestFirst: true,
+			where: async (input, station) => ({ ...(await ofVan(input, station)), ...DRIVEN }),
+		},
+	},
+	{
+		...history,
 		path: "/vehicles/:id/drivers",
 		summary: "See who held a van at a given time",
-		ability: "incidents.read",
 		kind: "vanHoldings",
-		params: byId,
 		query: z.object({ at: timestamp().optional() }),
 		read: async (station, input) => ({
 			items: presentAll(station.actor, "vanHoldings", await holdersAt(station, input)),

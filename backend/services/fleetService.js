@@ -1,8 +1,10 @@
 import { Op } from "sequelize";
 import { dayName } from "../../rules/dates.js";
+import { returnsToService } from "../../rules/fleet.js";
 import { naturalKey } from "../../rules/naturalOrder.js";
 import { hasStarted } from "../../rules/rollCall.js";
 import { isOffTheRoad } from "../../rules/vans.js";
+import { conflict } from "../utils/errors.js";
 import { alertStaff } from "./chatService.js";
 import { dayRow } from "./dayRows.js";
 import { takeVan } from "./vanService.js";
@@ -45,8 +47,12 @@ export async function enrolVan(station, values) {
 	return vehicle;
 }
 
-export async function editVan(station, { id, ...changes }) {
+export async function editVan(station, { id, keepOutOfService, ...changes }) {
 	const before = await station.db.vehicles.require(id);
+	// Set on a write that may have waited offline while someone else grounded the van.
+	if (keepOutOfService && changes.status && returnsToService(before, changes.status)) {
+		throw conflict("stale", `${before.name} is ${before.status} now, so it was left that way.`);
+	}
 	const statusChanged = changes.status !== undefined && changes.status !== before.status;
 	const vehicle = await station.db.vehicles.update(before, {
 		...changes,

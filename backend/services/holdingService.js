@@ -1,11 +1,8 @@
 // The log of who held which van when.
 import { Op } from "sequelize";
 import { toTimestamp } from "../../rules/dates.js";
+import { HOLDERS_SHOWN, holdersUpTo, wasDriven } from "../../rules/holdings.js";
 import { shiftEndsAt, shiftStartsAt } from "../../rules/rollCall.js";
-
-const PREVIOUS_HOLDERS = 5;
-
-export const wasDriven = ({ heldFrom, heldUntil }) => heldFrom < heldUntil;
 
 const spanOf = (shift, zone) => ({
 	heldFrom: toTimestamp(shiftStartsAt(shift, zone)),
@@ -72,11 +69,10 @@ export async function holdersAt({ db, timestamp }, { id, at = timestamp }) {
 		{
 			order: [
 				["heldFrom", "DESC"],
-				["version", "DESC"],
 				["releasedAt", "DESC NULLS FIRST"],
 			],
-			limit: PREVIOUS_HOLDERS + 1,
+			limit: HOLDERS_SHOWN,
 		},
 	);
-	return holdings.sort((a, b) => (b.heldUntil > at) - (a.heldUntil > at));
+	return holdersUpTo(holdings, at);
 }

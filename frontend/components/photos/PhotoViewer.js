@@ -1,0 +1,107 @@
+import { useEffect, useState } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { PaletteContext, space } from "../../theme/index.js";
+import { palettes } from "../../theme/palettes.js";
+import { isWeb } from "../../utils/platform.js";
+import { IconButton } from "../IconButton.js";
+import { Row } from "../Layout.js";
+import { Txt } from "../Txt.js";
+import { StationPhoto } from "./StationPhoto.js";
+import { MOST_ZOOM, moveView, WHOLE } from "./zoom.js";
+import { ZoomStage } from "./ZoomStage.js";
+
+const ARROW_KEYS = { ArrowLeft: -1, ArrowRight: 1 };
+
+function useArrowKeys(onTurn) {
+	useEffect(() => {
+		if (!isWeb) return undefined;
+		const turn = ({ key }) => ARROW_KEYS[key] && onTurn(ARROW_KEYS[key]);
+		window.addEventListener("keydown", turn);
+		return () => window.removeEventListener("keydown", turn);
+	}, [onTurn]);
+}
+
+// Full screen; mount it while it is open. `photos` is a list of StationPhoto's { url } or
+// { photoId }. `renderAction(photo)` gives an element for the top bar.
+export function PhotoViewer({ photos, startAt = 0, renderAction, onClose }) {
+	const insets = useSafeAreaInsets();
+	const [place, setPlace] = useState(startAt);
+	const [view, setView] = useState(WHOLE);
+	const [stage, setStage] = useState({ width: 0, height: 0 });
+	const index = Math.min(place, photos.length - 1);
+	const photo = photos[index];
+	const title = `Photo ${index + 1} of ${photos.length}`;
+
+	const move = (step) => setView((was) => moveView(was, step, stage));
+
+	function turn(by) {
+		setPlace((index + by + photos.length) % photos.length);
+		setView(WHOLE);
+	}
+	useArrowKeys(turn);
+
+	if (!photo) return null;
+	const isAlone = photos.length === 1;
+	return (
+		<Modal
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label="Photos"
+			onRequestClose={onClose}
+		>
+			<PaletteContext value={palettes.dark}>
+				<View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+					<Row style={styles.bar}>
+						<IconButton icon="close" label="Close" onPress={onClose} />
+						<Txt variant="heading" level={2} aria-live="polite" style={styles.fill}>
+							{title}
+						</Txt>
+						{renderAction?.(photo)}
+					</Row>
+					<ZoomStage
+						view={view}
+						onMove={move}
+						onSwipe={turn}
+						onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+					>
+						<StationPhoto
+							key={photo.url ?? photo.photoId}
+							url={photo.url}
+							photoId={photo.photoId}
+							label={title}
+							style={styles.fill}
+						/>
+					</ZoomStage>
+					<Row gap="md" style={[styles.bar, styles.controls]}>
+						{!isAlone && (
+							<IconButton icon="chevron-back" label="Previous photo" onPress={() => turn(-1)} />
+						)}
+						<IconButton
+							icon="remove"
+							label="Zoom out"
+							disabled={view.scale === WHOLE.scale}
+							onPress={() => move({ factor: 1 / 2 })}
+						/>
+						<IconButton
+							icon="add"
+							label="Zoom in"
+							disabled={view.scale === MOST_ZOOM}
+							onPress={() => move({ factor: 2 })}
+						/>
+						{!isAlone && (
+							<IconButton icon="chevron-forward" label="Next photo" onPress={() => turn(1)} />
+						)}
+					</Row>
+				</View>
+			</PaletteContext>
+		</Modal>
+	);
+}
+
+const styles = StyleSheet.create({
+	page: { flex: 1, backgroundColor: palettes.dark.page },
+	fill: { flex: 1 },
+	bar: { padding: space.md },
+	controls: { justifyContent: "center" },
+});

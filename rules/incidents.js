@@ -1,0 +1,37 @@
+import { dateIn, MINUTE } from "./dates.js";
+
+export const INCIDENT_TYPES = ["collision", "damage", "mechanical", "other"];
+export const SEVERITIES = ["low", "medium", "high"];
+export const INCIDENT_STATUSES = ["open", "closed"];
+export const OUTCOMES = ["repaired", "noRepair", "claimed", "writtenOff", "duplicate"];
+export const MOST_PHOTOS = 6;
+
+// Left and right are the driver's, facing forward.
+export const DAMAGE_AREAS = [
+	"front",
+	"windscreen",
+	"roof",
+	"rear",
+	"leftFront",
+	"leftSide",
+	"leftRear",
+	"rightFront",
+	"rightSide",
+	"rightRear",
+];
+
+const CLOCK_DRIFT = 2 * MINUTE;
+
+export const FUTURE_TIME = "That time is in the future";
+
+export const isInFuture = (instant, now) => instant > now + CLOCK_DRIFT;
+
+// `from` and `to` are the station's dates, both included. Any other filter is a field's value.
+export function fitsFilters(incident, { from, to, ...fields }, zone) {
+	if (Object.entries(fields).some(([name, value]) => value && incident[name] !== value)) {
+		return false;
+	}
+	if (!from && !to) return true;
+	const date = dateIn(zone, Date.parse(incident.occurredAt));
+	return (!from || date >= from) && (!to || date <= to);
+}
