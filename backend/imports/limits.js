@@ -1,0 +1,15 @@
+import { Refusal } from "../utils/errors.js";
+
+export const MOST_MEGABYTES = 5;
+export const MOST_UNPACKED_MEGABYTES = 50;
+export const MOST_ROWS = 20_000;
+export const MOST_COLUMNS = 256;
+export const LONGEST_CELL = 4000;
+// How many rows with anything in them may come before the column names.
+export const MOST_TITLE_ROWS = 30;
+
+// Refuses the whole file.
+export const badFile = (message) => new Refusal(400, "invalid", message, { file: message });
+
+export const tooManyColumns = (line) =>
+	badFile(`Line ${line} is over the limit of ${MOST_COLUMNS} columns.`);

@@ -1,0 +1,115 @@
+// What the three imports share. An importer is { layout, schema, begin }:
+//   schema   checks a row's values, outside the write queue
+//   begin    (station, table, input) => { find, save, nameOf, remember, details? }
+//     find(values)                 the stored record that the row is about, if there is one
+//     save(stored, values, warn)   writes it through a service, and gives the record
+// Either may throw a Refusal to reject the row, or a Skip.
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
+import { Refusal } from "../utils/errors.js";
+import { readTable } from "./readTable.js";
+
+const ROWS_PER_TURN = 250;
+
+export class Skip extends Error {}
+
+export const badRow = (message) => new Refusal(400, "invalid", message);
+
+class Rehearsal extends Error {
+	constructor(report) {
+		super("A dry run is rolled back");
+		this.report = report;
+	}
+}
+
+async function readFile({ layout, schema }, file) {
+	const table = await readTable(file, layout);
+	const records = [];
+	for (const record of table.records) {
+		const { data, error } = schema.safeParse(record.values);
+		if (data) records.push({ ...record, values: data });
+		else {
+			const [{ path, message }] = error.issues;
+			const reason = `${table.titles[path[0]] ?? path[0]}: ${message}.`;
+			table.rejected.push({ line: record.line, reason });
+		}
+	}
+	return { ...table, records };
+}
+
+const changesOf = (before, after, fields) =>
+	fields
+		.filter((field) => before[field] !== after[field])
+		.map((field) => ({ field, from: before[field], to: after[field] }));
+
+async function applyTable(station, importer, { table, ...input }) {
+	const { find, save, nameOf, remember, details } = await importer.begin(station, table, input);
+	const fields = Object.keys(importer.layout.columns);
+	const lists = {
+		added: [],
+		updated: [],
+		unchanged: [],
+		skipped: [...table.skipped],
+		rejected: [...table.rejected],
+		warnings: [...table.warnings],
+	};
+	const taken = new Map();
+
+	async function apply({ line, values, cautions }) {
+		const stored = find(values, taken);
+		const earlier = taken.get(stored?.id);
+		if (earlier && isDeepStrictEqual(earlier.values, values)) {
+			throw new Skip(`A duplicate of line ${earlier.line}.`);
+		}
+		if (earlier) {
+			const same = `the same ${importer.layout.one} with other values`;
+			throw badRow(`A duplicate of line ${earlier.line}: ${same}. Line ${earlier.line} is used.`);
+		}
+		const reasons = [...cautions];
+		const saved = await save(stored, values, (reason) => reasons.push(reason));
+		taken.set(saved.id, { line, values });
+		remember(saved, stored);
+
+		const entry = { line, name: nameOf(saved) };
+		const changes = stored ? changesOf(stored, saved, fields) : [];
+		if (!stored) lists.added.push(entry);
+		else if (changes.length === 0) lists.unchanged.push(entry);
+		else lists.updated.push({ ...entry, changes });
+		lists.warnings.push(...reasons.map((reason) => ({ line, reason })));
+	}
+
+	for (const [index, record] of table.records.entries()) {
+		// The embedded database answers at once, so a long file would otherwise shut out readers.
+		if (index % ROWS_PER_TURN === ROWS_PER_TURN - 1) await nextTurn();
+		await apply(record).catch((error) => {
+			const list = error instanceof Skip ? "skipped" : error instanceof Refusal && "rejected";
+			if (!list) throw error;
+			lists[list].push({ line: record.line, reason: error.message });
+		});
+	}
+	for (const list of Object.values(lists)) list.sort((a, b) => a.line - b.line);
+	return { imported: taken.size, ...lists, columns: table.titles, ...details };
+}
+
+// A dry run makes the real writes and has the queue roll them back, so its report is the same.
+async function rehearse({ queue }, auth, work) {
+	async function workAndUndo(station) {
+		throw new Rehearsal(await work(station));
+	}
+	return queue.write(auth.orgId, workAndUndo, { auth }).catch((error) => {
+		if (!(error instanceof Rehearsal)) throw error;
+		return error.report;
+	});
+}
+
+// The `prepare` and `write` of an import's route.
+export const importSteps = (importer) => ({
+	async prepare(server, { file, ...options }, auth) {
+		const input = { ...options, table: await readFile(importer, file) };
+		if (!input.dryRun) return input;
+		return {
+			rehearsed: await rehearse(server, auth, (station) => applyTable(station, importer, input)),
+		};
+	},
+	write: (station, input) => input.rehearsed ?? applyTable(station, importer, input),
+});

@@ -1,0 +1,40 @@
+import { importOptionsSchema, scorecardImportOptionsSchema } from "../../rules/schemas/imports.js";
+import { MOST_MEGABYTES } from "../imports/limits.js";
+import { peopleImport } from "../imports/peopleImport.js";
+import { importSteps } from "../imports/runImport.js";
+import { scorecardImport } from "../imports/scorecardImport.js";
+import { vanImport } from "../imports/vanImport.js";
+
+const importing = {
+	method: "post",
+	upload: { noun: "file", megabytes: MOST_MEGABYTES },
+	body: importOptionsSchema,
+	report: true,
+	// These lists hold people's details, which must not outlive a deletion in a receipt.
+	shownOnce: ["added", "updated", "unchanged", "warnings"],
+};
+
+export const routes = [
+	{
+		...importing,
+		...importSteps(peopleImport),
+		path: "/employees/import",
+		summary: "Import people from a file",
+		ability: "people.edit",
+	},
+	{
+		...importing,
+		...importSteps(vanImport),
+		path: "/vehicles/import",
+		summary: "Import vans from a file",
+		ability: "fleet.import",
+	},
+	{
+		...importing,
+		...importSteps(scorecardImport),
+		path: "/scorecards/import",
+		summary: "Import scorecards from a file",
+		ability: "scorecards.edit",
+		body: scorecardImportOptionsSchema,
+	},
+];
