@@ -1,4 +1,5 @@
 import { openServer } from "../server.js";
+import { issueSetupCode } from "../services/setupService.js";
 
 // Serves until a signal asks it to stop. Gives the open server.
 export async function serve(settings, options) {
@@ -10,6 +11,10 @@ export async function serve(settings, options) {
 	});
 	for (const signal of ["SIGINT", "SIGTERM"]) {
 		process.on(signal, () => server.close().then(() => process.exit(0)));
+	}
+	const setupCode = await issueSetupCode(server.database);
+	if (setupCode) {
+		console.log(`Set-up code: ${setupCode} (to create the organisation from another computer)`);
 	}
 	console.log(`Station Ops is ready at ${new URL("/app/", settings.publicUrl ?? server.url)}`);
 	return server;

@@ -4,25 +4,24 @@ import { createServer as createPlainServer } from "node:http";
 import { createServer as createTlsServer } from "node:https";
 import { z } from "zod";
 import { isLoopback } from "../../rules/addresses.js";
-
-const PROXY_ERROR = "Give true, or the number of proxies in front of the server (1 to 9)";
+import { OperatorError } from "../utils/operatorError.js";
 
 export const transportVariables = {
 	TLS_CERT_FILE: z.string().optional(),
 	TLS_KEY_FILE: z.string().optional(),
 	TLS_PROXY: z
 		.string()
-		.regex(/^(true|false|\d)$/, PROXY_ERROR)
+		.regex(/^(true|false|\d)$/)
 		.transform((value) => ({ true: 1, false: 0 })[value] ?? Number(value))
 		.default(0),
 };
 
 export function readTransport({ TLS_CERT_FILE, TLS_KEY_FILE, TLS_PROXY, PUBLIC_URL }) {
 	if (Boolean(TLS_CERT_FILE) !== Boolean(TLS_KEY_FILE)) {
-		throw new Error("TLS_CERT_FILE and TLS_KEY_FILE go together. Set both, or neither.");
+		throw new OperatorError("TLS_CERT_FILE and TLS_KEY_FILE go together. Set both, or neither.");
 	}
 	if (TLS_PROXY > 0 && !PUBLIC_URL) {
-		throw new Error("TLS_PROXY needs PUBLIC_URL, the https address that the proxy serves.");
+		throw new OperatorError("TLS_PROXY needs PUBLIC_URL, the https address that the proxy serves.");
 	}
 	return {
 		tls: TLS_CERT_FILE ? { certFile: TLS_CERT_FILE, keyFile: TLS_KEY_FILE } : null,
@@ -39,11 +38,11 @@ export function createListener({ host, tls, trustedProxies }, { allowUnencrypted
 			return createTlsServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) });
 		} catch (cause) {
 			const message = `TLS_CERT_FILE and TLS_KEY_FILE must be a readable PEM certificate and its key: ${cause.message}`;
-			throw new Error(message, { cause });
+			throw new OperatorError(message, { cause });
 		}
 	}
 	if (isLoopback(host) || trustedProxies > 0 || allowUnencrypted) return createPlainServer();
-	throw new Error(
+	throw new OperatorError(
 		[
 			`HOST=${host} would send passwords and records over the network unencrypted. Do one of these:`,
 			"  - set TLS_CERT_FILE and TLS_KEY_FILE to a certificate and its key",

@@ -1,5 +1,6 @@
 import { can } from "../../rules/abilities.js";
 import { dateIn } from "../../rules/dates.js";
+import { noteSeen } from "../services/lastSeenService.js";
 import { findSession } from "../services/sessionService.js";
 import { forbidden, unauthenticated } from "../utils/errors.js";
 
@@ -7,6 +8,7 @@ import { forbidden, unauthenticated } from "../utils/errors.js";
 export async function authenticate(server, token) {
 	if (typeof token !== "string" || token === "") throw unauthenticated();
 	const auth = await findSession(server.database, token);
+	await noteSeen(server, auth);
 	if (auth.settledOn === dateIn(auth.timeZone, Date.now())) return auth;
 	// No one reads yesterday's figures while waiting for the midnight timer.
 	await server.settleDay(auth.orgId);

@@ -9,12 +9,20 @@ export const users = {
 		employeeId: text(),
 		active: boolean(true),
 		passwordHash: secret(text()),
+		// It changes with no new version, so it cannot travel with the record.
+		lastSeenAt: secret(text()),
 	},
 };
 
 export const sessions = {
 	noun: "session",
-	attributes: { userId: text(), tokenHash: secret(text()), createdAt: text(), lastSeenAt: text() },
+	attributes: {
+		userId: text(),
+		tokenHash: secret(text()),
+		device: text(),
+		createdAt: text(),
+		lastSeenAt: text(),
+	},
 };
 
 export const invites = {
@@ -28,5 +36,24 @@ export const invites = {
 		expiresAt: text(),
 		usedAt: text(),
 		codeHash: secret(text()),
+	},
+};
+
+export const resetCodes = {
+	noun: "reset code",
+	quiet: true,
+	attributes: { userId: text(), issuedBy: text(), expiresAt: text(), codeHash: secret(text()) },
+};
+
+// Ids only, so that deleting a person's data leaves no name or email here.
+export const accessEvents = {
+	noun: "access log entry",
+	attributes: {
+		at: text(),
+		action: text(),
+		employeeId: text(),
+		byEmployeeId: text(),
+		role: text(),
+		fromRole: text(),
 	},
 };

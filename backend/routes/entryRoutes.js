@@ -1,23 +1,60 @@
-import { codeSchema, newOrganisationSchema, signInSchema } from "../../rules/schemas/access.js";
+import {
+	codeSchema,
+	newOrganisationSchema,
+	passwordChangeSchema,
+	signInSchema,
+} from "../../rules/schemas/access.js";
+import { byId } from "../../rules/schemas/fields.js";
+import { describeCaller } from "../middleware/caller.js";
 import { redeemInvite } from "../services/inviteService.js";
 import { foundOrganisation } from "../services/organisationService.js";
-import { endSessions, signIn } from "../services/sessionService.js";
+import {
+	checkPasswordChange,
+	redeemResetCode,
+	replacePassword,
+} from "../services/passwordResetService.js";
+import {
+	endOtherSessions,
+	endOwnSession,
+	liveSessions,
+	signIn,
+} from "../services/sessionService.js";
+import { describeEntrance } from "../services/setupService.js";
+import { readStation } from "../sync/station.js";
 
-const entrance = ({ service, status = 200, ...route }) => ({
+// Each way in counts its own failures, so a reset code works for someone who guessed too often.
+const entrance = ({ service, status = 200, accountOf = ({ email }) => email, ...route }) => ({
 	...route,
 	method: "post",
 	ability: "public",
 	status,
-	handle: async ({ server, response, input }) =>
-		response.status(status).json(await service(server, input)),
+	async handle({ server, request, response, input }) {
+		const caller = describeCaller(request);
+		const attempt = { account: `${route.path} ${accountOf(input)}`, address: caller.address };
+		const session = await server.limits.guard(attempt, () => service(server, input, caller));
+		response.status(status).json(session);
+	},
 });
 
+const ending = { ability: "account.own", report: true };
+
 export const routes = [
+	{
+		method: "get",
+		path: "/auth/entrance",
+		summary: "Learn whether an organisation can be created here",
+		ability: "public",
+		async handle({ server: { settings, database }, request, response }) {
+			const item = await describeEntrance(settings, database.query, describeCaller(request));
+			response.json({ item });
+		},
+	},
 	entrance({
 		path: "/organisations",
 		summary: "Create an organisation and its owner",
 		body: newOrganisationSchema,
 		service: foundOrganisation,
+		accountOf: ({ email, setupCode }) => (setupCode ? "set-up" : email),
 		status: 201,
 	}),
 	entrance({ path: "/auth/login", summary: "Sign in", body: signInSchema, service: signIn }),
@@ -27,16 +64,63 @@ export const routes = [
 		body: codeSchema,
 		service: redeemInvite,
 	}),
+	entrance({
+		path: "/auth/reset-password",
+		summary: "Set a new password with a reset code",
+		body: codeSchema,
+		service: redeemResetCode,
+	}),
 	{
+		method: "post",
+		path: "/auth/password",
+		summary: "Change your password",
+		ability: "account.own",
+		kind: "users",
+		body: passwordChangeSchema,
+		prepare: checkPasswordChange,
+		write: replacePassword,
+	},
+	{
+		...ending,
 		method: "post",
 		path: "/auth/logout",
 		summary: "End this session",
+		prepare: (_server, _input, { sessionId }) => ({ id: sessionId }),
+		write: endOwnSession,
+	},
+	{
+		method: "get",
+		path: "/auth/sessions",
+		summary: "List your sessions",
 		ability: "account.own",
-		report: true,
-		prepare: (_server, _input, auth) => auth,
-		async write(station, { sessionId }) {
-			await endSessions(station, { id: sessionId });
-			return {};
+		async handle({ server, response, auth }) {
+			const sessions = await readStation(server.database, auth, (station) =>
+				liveSessions(station, auth.id),
+			);
+			const items = sessions.map(({ id, device, createdAt, lastSeenAt }) => ({
+				id,
+				device,
+				createdAt,
+				lastSeenAt,
+				current: id === auth.sessionId,
+			}));
+			response.json({ items, next: null });
 		},
+	},
+	{
+		...ending,
+		method: "delete",
+		path: "/auth/sessions",
+		summary: "End your other sessions",
+		prepare: (_server, _input, { sessionId }) => ({ sessionId }),
+		write: endOtherSessions,
+	},
+	{
+		...ending,
+		method: "delete",
+		path: "/auth/sessions/:id",
+		summary: "End one of your sessions",
+		params: byId,
+		write: endOwnSession,
 	},
 ];

@@ -1,6 +1,10 @@
 import { conflict } from "../utils/errors.js";
-import { changeAccount, requireGrant } from "./accountService.js";
+import { logAccess } from "./accessLogService.js";
+import { changeAccount, requireAnotherOwner } from "./accountService.js";
+import { dayRow } from "./dayRows.js";
+import { cancelInvites, requireGrant, unusedInvites } from "./grantService.js";
 import { clearShift, shiftsNotStarted } from "./scheduleService.js";
+import { liveSessions } from "./sessionService.js";
 
 async function requireFreeTransporterId({ db }, { id, transporterId }) {
 	const [holder] = transporterId ? await db.employees.matching({ transporterId }) : [];
@@ -16,23 +20,64 @@ export async function addEmployee(station, values) {
 	return station.db.employees.insert(values);
 }
 
-export async function editEmployee(station, { id, ...changes }) {
-	const { db } = station;
-	const before = await db.employees.require(id);
-	await requireFreeTransporterId(station, { id, ...changes });
-	const role = changes.role ?? before.role;
-	const isLeaving = changes.status === "terminated" && before.status !== "terminated";
+// The person's account and unused invites, for an actor who may change them.
+async function accessOf(station, { id: employeeId, role }) {
+	const invites = await unusedInvites(station, { employeeId });
+	requireGrant(station, role, ...invites.map((invite) => invite.role));
+	const [user] = await station.db.users.matching({ employeeId });
+	return { user, invites };
+}
 
-	if (role !== before.role || isLeaving) {
-		for (const each of [before.role, role]) requireGrant(station, each);
-		const [user] = await db.users.matching({ employeeId: id });
-		if (user)
-			await changeAccount(station, { id: user.id, role, active: user.active && !isLeaving });
+// An HR edit reaches access through the role, the email that invites go to, and terminating.
+async function followWithAccess(station, before, changes) {
+	const { role = before.role, email = before.email, status = before.status } = changes;
+	const [wasGone, isGone] = [before.status, status].map((each) => each === "terminated");
+	const isNewRole = role !== before.role;
+	const isNewEmail = email !== before.email && before.id !== station.actor?.employeeId;
+	if (!isNewRole && !isNewEmail && wasGone === isGone) return;
+
+	const { user, invites } = await accessOf(station, before);
+	const about = { employeeId: before.id };
+	requireGrant(station, role);
+	if (user) await changeAccount(station, { id: user.id, role, active: user.active && !isGone });
+	else if (isNewRole)
+		await logAccess(station, "roleChanged", about, { role, fromRole: before.role });
+
+	const isOutdated = (invite) =>
+		isGone || (isNewRole && invite.role !== role) || (isNewEmail && invite.email !== email);
+	await cancelInvites(station, invites.filter(isOutdated));
+
+	if (wasGone === isGone) return;
+	await logAccess(station, isGone ? "terminated" : "rehired", about);
+	for (const shift of isGone ? await shiftsNotStarted(station, about) : []) {
+		await clearShift(station, shift);
 	}
-	if (isLeaving) {
-		for (const shift of await shiftsNotStarted(station, { employeeId: id })) {
-			await clearShift(station, shift);
-		}
+}
+
+export async function editEmployee(station, { id, ...changes }) {
+	const before = await station.db.employees.require(id);
+	await requireFreeTransporterId(station, { id, ...changes });
+	await followWithAccess(station, before, changes);
+	return station.db.employees.update(before, changes);
+}
+
+// What terminating would do now. It is refused wherever terminating would be.
+export async function previewLeaving(station, { id }) {
+	const { db } = station;
+	const { user, invites } = await accessOf(station, await db.employees.require(id));
+	if (user) await requireAnotherOwner(station, user);
+	const issued = user ? await unusedInvites(station, { issuedBy: user.id }) : [];
+	const shifts = await shiftsNotStarted(station, { employeeId: id });
+	const vans = new Set();
+	for (const shift of shifts) {
+		const assignment = await dayRow(station, "vanAssignments", shift);
+		if (assignment) vans.add((await db.vehicles.get(assignment.vehicleId)).name);
 	}
-	return db.employees.update(before, changes);
+	return {
+		hasAccess: user?.active ?? false,
+		sessions: user ? (await liveSessions(station, user.id)).length : 0,
+		invites: invites.length + issued.length,
+		shiftDates: shifts.map(({ date }) => date).sort(),
+		vans: [...vans],
+	};
 }

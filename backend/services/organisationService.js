@@ -2,28 +2,39 @@ import { randomUUID } from "node:crypto";
 import { toTimestamp } from "../../rules/dates.js";
 import { DEFAULT_SHIFT_TYPES } from "../../rules/schedule.js";
 import { Changes } from "../sync/changes.js";
-import { forbidden } from "../utils/errors.js";
+import { forbidden, Refusal } from "../utils/errors.js";
 import { addAccount } from "./accountService.js";
 import { ensureThread } from "./chatService.js";
 import { moveHolding } from "./holdingService.js";
-import { hashPassword } from "./passwordService.js";
+import { hashNewPassword } from "./passwordService.js";
 import { shiftsNotStarted } from "./scheduleService.js";
 import { openSession } from "./sessionService.js";
+import { cancelSetupCodes, describeEntrance, isSetupCode } from "./setupService.js";
 import { addShiftType } from "./shiftTypeService.js";
 
-export const hasOrganisation = async (run) =>
-	(await run("SELECT id FROM organisations LIMIT 1", [])).length > 0;
+const SETUP_CODE_ERROR = "Enter the set-up code that the server printed when it started";
 
-export async function foundOrganisation({ database, queue, settings }, details) {
+async function requireRightToFound(settings, run, { setupCode = "" }, caller) {
+	const { canCreate, needsSetupCode } = await describeEntrance(settings, run, caller);
+	if (!canCreate) {
+		throw forbidden("This server already has its organisation. Ask its owner for access.");
+	}
+	if (needsSetupCode && !(await isSetupCode(run, setupCode))) {
+		throw new Refusal(403, "setupCode", `${SETUP_CODE_ERROR}.`, { setupCode: SETUP_CODE_ERROR });
+	}
+}
+
+// With no `caller` it is the server's own code that asks.
+export async function foundOrganisation(server, details, caller = { isAtServer: true }) {
+	const { database, queue, settings } = server;
 	const { name, timeZone, fullName, email, password } = details;
-	const passwordHash = await hashPassword(password);
+	const passwordHash = await hashNewPassword(password);
 	const orgId = randomUUID();
 
 	async function prelude(run) {
 		await database.lock(run, "organisations");
-		if (!settings.openSignup && (await hasOrganisation(run))) {
-			throw forbidden("This server already has its organisation. Ask its owner for access.");
-		}
+		await requireRightToFound(settings, run, details, caller);
+		await cancelSetupCodes(run);
 		await database
 			.tablesIn({ run, orgId, version: 0, changes: new Changes() })
 			.organisations.insert({
@@ -40,7 +51,7 @@ export async function foundOrganisation({ database, queue, settings }, details) 
 		for (const kind of ["org", "staff"]) await ensureThread(station, { kind });
 		const employee = await station.db.employees.insert({ fullName, email, role: "owner" });
 		const owner = await addAccount(station, { employee, email, role: "owner", passwordHash });
-		return openSession(station, owner);
+		return openSession(station, owner, { ...caller, action: "founded" });
 	}
 
 	return queue.write(orgId, furnish, { prelude });

@@ -1,36 +1,64 @@
+import { Op } from "sequelize";
 import { DAY, toTimestamp } from "../../rules/dates.js";
 import { IDLE_DAYS } from "../../rules/lifetimes.js";
 import { present, viewerOf } from "../sync/views.js";
-import { forbidden, unauthenticated } from "../utils/errors.js";
+import { forbidden, notFound, unauthenticated } from "../utils/errors.js";
 import { hashOf, newToken } from "../utils/secrets.js";
+import { logAccess } from "./accessLogService.js";
 import { matchesHash } from "./passwordService.js";
 
 export const noAccess = () => forbidden("Ask your owner or manager for access", "noAccess");
 
-export async function openSession({ db, now, organisation, timestamp }, user) {
+// A session last seen at or before this has ended.
+export const idleCutoff = () => toTimestamp(Date.now() - IDLE_DAYS * DAY);
+
+// `action` is what the access log calls this way in.
+export async function openSession(station, user, { device = "", action = "signedIn" } = {}) {
+	const { db, now, organisation, run, timestamp } = station;
 	const token = newToken();
 	await db.sessions.insert({
 		userId: user.id,
 		tokenHash: hashOf(token),
+		device,
 		createdAt: timestamp,
 		lastSeenAt: timestamp,
 	});
+	await run(`UPDATE users SET "lastSeenAt" = $2 WHERE id = $1`, [user.id, timestamp]);
+	await logAccess(station, action, user, { byEmployeeId: user.employeeId, role: user.role });
 	return { token, user: present(viewerOf(user, organisation, now), "users", user) };
 }
 
-export async function signIn({ database, queue }, { email, password }) {
-	const [account] = await database.query("SELECT * FROM users WHERE email = $1", [email]);
-	if (!account || !(await matchesHash(password, account.passwordHash))) throw noAccess();
+export async function signIn({ database, queue }, { email, password }, caller) {
+	const sql = `SELECT id, "orgId", "passwordHash" FROM users WHERE email = $1 AND active`;
+	const [account] = await database.query(sql, [email]);
+	if (!(await matchesHash(password, account?.passwordHash))) throw noAccess();
 	return queue.write(account.orgId, async (station) => {
 		const user = await station.db.users.get(account.id);
 		if (!user?.active || user.passwordHash !== account.passwordHash) throw noAccess();
-		return openSession(station, user);
+		return openSession(station, user, caller);
 	});
 }
 
+export const liveSessions = ({ db }, userId) =>
+	db.sessions.find(
+		{ userId, lastSeenAt: { [Op.gt]: idleCutoff() } },
+		{ order: [["lastSeenAt", "DESC"]] },
+	);
+
 export async function endSessions({ db }, where) {
-	for (const session of await db.sessions.find(where)) await db.sessions.remove(session);
+	const sessions = await db.sessions.find(where);
+	for (const session of sessions) await db.sessions.remove(session);
+	return { ended: sessions.length };
 }
+
+export async function endOwnSession(station, { id }) {
+	const report = await endSessions(station, { id, userId: station.actor.id });
+	if (report.ended === 0) throw notFound("session");
+	return report;
+}
+
+export const endOtherSessions = (station, { sessionId }) =>
+	endSessions(station, { userId: station.actor.id, id: { [Op.ne]: sessionId } });
 
 // Read afresh for every request, so that ending a session takes effect at once in every process.
 export async function findSession(database, token) {
@@ -39,7 +67,7 @@ export async function findSession(database, token) {
 				o.epoch, o."timeZone", o."lastVersion", o."settledOn"
 			FROM sessions s JOIN users u ON u.id = s."userId" JOIN organisations o ON o.id = u."orgId"
 			WHERE s."tokenHash" = $1 AND u.active AND s."lastSeenAt" > $2`,
-		[hashOf(token), toTimestamp(Date.now() - IDLE_DAYS * DAY)],
+		[hashOf(token), idleCutoff()],
 	);
 	if (!found) throw unauthenticated();
 	return found;

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { ROLES } from "../abilities.js";
 import { email, flag, id, oneOf, orBlank, personName, requiredText, text } from "./fields.js";
 
-const BCRYPT_BYTES = 72;
+export const BCRYPT_BYTES = 72;
 
 function isTimeZone(timeZone) {
 	try {
@@ -63,3 +63,10 @@ export const inviteSchema = z.object({
 });
 
 export const accountChangeSchema = z.object({ role: oneOf(ROLES), active: flag() }).partial();
+
+export const bulkInviteSchema = z.object({ reissue: flag().optional() });
+
+export const passwordChangeSchema = z.object({
+	currentPassword: givenPassword,
+	password: newPassword,
+});

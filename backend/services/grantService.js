@@ -1,0 +1,40 @@
+// Who may grant what, and the unused codes that stand on a grant.
+import { mayGrant } from "../../rules/abilities.js";
+import { forbidden } from "../utils/errors.js";
+import { logAccess } from "./accessLogService.js";
+
+export function requireGrant({ actor }, ...roles) {
+	if (!roles.every((role) => mayGrant(actor.role, role))) {
+		throw forbidden("Only an owner may give or change the access of an owner or a manager.");
+	}
+}
+
+export const unusedInvites = async ({ db }, values) =>
+	(await db.invites.matching(values)).filter(({ usedAt }) => !usedAt);
+
+export async function cancelInvites(station, invites) {
+	for (const invite of invites) {
+		await station.db.invites.remove(invite);
+		await logAccess(station, "inviteRevoked", invite, { role: invite.role });
+	}
+}
+
+export async function cancelResetCodes({ db }, values) {
+	for (const code of await db.resetCodes.matching(values)) await db.resetCodes.remove(code);
+}
+
+export const couldGrant = (issuer, role) => Boolean(issuer?.active) && mayGrant(issuer.role, role);
+
+// Cancelled for good, so that restoring or promoting the issuer does not revive them.
+export async function cancelCodesBeyond(station, issuer) {
+	const { db } = station;
+	const invites = await unusedInvites(station, { issuedBy: issuer.id });
+	await cancelInvites(
+		station,
+		invites.filter(({ role }) => !couldGrant(issuer, role)),
+	);
+	for (const code of await db.resetCodes.matching({ issuedBy: issuer.id })) {
+		const { role } = await db.users.get(code.userId);
+		if (!couldGrant(issuer, role)) await db.resetCodes.remove(code);
+	}
+}

@@ -1,0 +1,74 @@
+// The two ways to a new password: knowing the present one, or holding a reset code.
+import { Op } from "sequelize";
+import { RESET_CODE_HOURS } from "../../rules/access.js";
+import { HOUR, toTimestamp } from "../../rules/dates.js";
+import { conflict, invalid } from "../utils/errors.js";
+import { hashOfCode, newCode } from "../utils/secrets.js";
+import { logAccess } from "./accessLogService.js";
+import { cancelResetCodes, couldGrant, requireGrant } from "./grantService.js";
+import { hashNewPassword, matchesHash } from "./passwordService.js";
+import { endSessions, noAccess, openSession } from "./sessionService.js";
+
+// With no actor it is the server's shell that asks, which may reset anyone.
+export async function issueResetCode(station, { id }) {
+	const { actor, db, now } = station;
+	const user = await db.users.require(id);
+	if (actor) requireGrant(station, user.role);
+	if (!user.active) throw conflict("disabled", "That account is disabled. Restore it first.");
+	await cancelResetCodes(station, { userId: id });
+	const code = newCode();
+	const expiresAt = toTimestamp(now + RESET_CODE_HOURS * HOUR);
+	await db.resetCodes.insert({
+		userId: id,
+		issuedBy: actor?.id,
+		expiresAt,
+		codeHash: hashOfCode(code),
+	});
+	await logAccess(station, "resetIssued", user);
+	return { ...user, code, expiresAt };
+}
+
+async function setPassword(station, user, { passwordHash, keptSessionId }) {
+	await cancelResetCodes(station, { userId: user.id });
+	await endSessions(station, { userId: user.id, id: keptSessionId && { [Op.ne]: keptSessionId } });
+	return station.db.users.update(user, { passwordHash });
+}
+
+export async function redeemResetCode({ database, queue }, { code, email, password }, caller) {
+	const passwordHash = await hashNewPassword(password);
+	const [found] = await database.query(
+		`SELECT r.id, r."orgId" FROM "resetCodes" r JOIN users u ON u.id = r."userId"
+			WHERE r."codeHash" = $1 AND u.email = $2`,
+		[hashOfCode(code), email],
+	);
+	if (!found) throw noAccess();
+
+	return queue.write(found.orgId, async (station) => {
+		const { db, timestamp } = station;
+		const reset = await db.resetCodes.get(found.id);
+		if (!reset || reset.expiresAt <= timestamp) throw noAccess();
+		const user = await db.users.get(reset.userId);
+		const stands = !reset.issuedBy || couldGrant(await db.users.get(reset.issuedBy), user.role);
+		if (!stands || !user.active) throw noAccess();
+		const changed = await setPassword(station, user, { passwordHash });
+		return openSession(station, changed, { ...caller, action: "passwordReset" });
+	});
+}
+
+export async function checkPasswordChange({ database, limits }, details, auth) {
+	const passwordHash = await hashNewPassword(details.password);
+	const sql = `SELECT "passwordHash" FROM users WHERE id = $1`;
+	const [account] = await database.query(sql, [auth.id]);
+	// Counted by session, so that a borrowed phone cannot be used to guess.
+	await limits.guard({ account: auth.id, address: auth.sessionId }, async () => {
+		if (await matchesHash(details.currentPassword, account?.passwordHash)) return;
+		throw invalid("currentPassword", "That is not your current password");
+	});
+	return { passwordHash, keptSessionId: auth.sessionId };
+}
+
+export async function replacePassword(station, checked) {
+	const user = await setPassword(station, await station.db.users.get(station.actor.id), checked);
+	await logAccess(station, "passwordChanged", user);
+	return user;
+}
