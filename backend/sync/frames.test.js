@@ -1,0 +1,103 @@
+import assert from "node:assert/strict";
+import { before, describe, it } from "node:test";
+import { KINDS } from "../../rules/kinds.js";
+import { withinReach } from "../../rules/reach.js";
+import { eventually, setClock, TOMORROW, useTestServer } from "../testing/testServer.js";
+import { buildWorld, sendStop, STOPS } from "../testing/tour/index.js";
+import { ALL } from "../testing/tour/roles.js";
+import { VISIBILITY } from "./visibility.js";
+
+// The merge rule again, apart from the app's, so that this checks the server alone.
+function applyFrames(snapshot, heard) {
+	const tables = Object.fromEntries(
+		KINDS.map((kind) => [kind, new Map(snapshot.records[kind].map((row) => [row.id, row]))]),
+	);
+	for (const [, { epoch, changed = {}, removed = {} }] of heard) {
+		assert.equal(epoch, snapshot.epoch);
+		for (const [kind, rows] of Object.entries(changed))
+			for (const row of rows) tables[kind].set(row.id, row);
+		for (const [kind, rows] of Object.entries(removed))
+			for (const { id } of rows) tables[kind].delete(id);
+	}
+	return tables;
+}
+
+function assertLevel(name, tables, fresh) {
+	for (const kind of KINDS) {
+		const expected = new Map(fresh.records[kind].map((row) => [row.id, row]));
+		// A snapshot that hit its limit left out the oldest rows.
+		const isCut = expected.size >= VISIBILITY[kind].reach?.limit;
+		const held = [...tables[kind]].filter(
+			([id, row]) => withinReach(row, fresh.reach[kind]) && (!isCut || expected.has(id)),
+		);
+		assert.deepEqual(new Map(held), expected, `${name}'s ${kind} differ from a fresh snapshot`);
+	}
+}
+
+describe("the old snapshot plus the frames received equals a fresh snapshot", () => {
+	const api = useTestServer();
+	let world;
+	before(async () => (world = await buildWorld(api)));
+
+	async function checkAction(act) {
+		const devices = [];
+		for (const name of [...ALL, "colleague"]) {
+			const socket = await api.listen(world[name]);
+			devices.push({ name, socket, snapshot: await world[name].must("get", "/sync") });
+		}
+		await act();
+		// A socket keeps its order, so once this arrives all before it has.
+		const { id } = await world.addVan(world.unique());
+		for (const { name, socket, snapshot } of devices) {
+			await eventually(() => socket.records("vehicles").some((van) => van.id === id));
+			assertLevel(
+				name,
+				applyFrames(snapshot, socket.heard),
+				await world[name].must("get", "/sync"),
+			);
+		}
+	}
+
+	const writes = Object.entries(STOPS).filter(
+		([name, stop]) => !name.startsWith("GET") && !stop.endsSession,
+	);
+	for (const [name, stop] of writes) {
+		it(name, () =>
+			checkAction(async () => {
+				const callers = stop.allowed === "public" ? ["stranger"] : stop.allowed;
+				for (const caller of callers.map((role) => world[role])) {
+					const { status } = await sendStop(caller, name, await stop.request(world, caller));
+					assert.ok(status < 300);
+				}
+			}),
+		);
+	}
+
+	it("a driver's own answers, with a van freed and given back", () =>
+		checkAction(async () => {
+			const path = `/roll-call/${TOMORROW}/${world.colleague.employeeId}`;
+			for (const status of ["confirmed", "declined", "confirmed", "declined"]) {
+				await world.colleague.must("put", path, { status, reason: "Unwell" });
+			}
+		}));
+
+	it("a driver's shift being moved and then removed", () =>
+		checkAction(async () => {
+			await world.assign(TOMORROW, world.driver, await world.addVan(world.unique()));
+			await world.schedule(TOMORROW, world.driver, "Rescue");
+			await world.owner.must("delete", `/schedule/${TOMORROW}/${world.driver.employeeId}`);
+		}));
+
+	it("the timer that closes the window", async () => {
+		const employee = await world.addEmployee();
+		await world.schedule(TOMORROW, employee);
+		setClock("2027-01-15T14:59:00Z");
+		await api.server.runTimers();
+		await checkAction(async () => {
+			setClock("2027-01-15T15:00:00Z");
+			await api.server.runTimers();
+		});
+		const entries = await world.owner.list(`/roll-call?date=${TOMORROW}`);
+		assert.equal(entries.find(({ employeeId }) => employeeId === employee.id).status, "noResponse");
+	});
+});
