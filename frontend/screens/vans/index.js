@@ -1,1 +1,10 @@
-export const screens = [];
+export const screens = [
+	{
+		name: "Vans",
+		path: "vans",
+		title: "Vans",
+		ability: "vans.assign",
+		load: () => import("./VansScreen.js"),
+		menu: { label: "Vans", icon: "key", group: "Operations", order: 30, tab: true },
+	},
+];

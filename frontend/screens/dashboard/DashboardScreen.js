@@ -1,0 +1,28 @@
+import { addDays } from "../../../rules/dates.js";
+import { Placeholder } from "../../components/Placeholder.js";
+import { TopPage } from "../../components/TopPage.js";
+import { useConnection, useOrganisation, useToday } from "../../store/hooks.js";
+import { DayOutlook } from "./DayOutlook.js";
+import { FigureTiles } from "./FigureTiles.js";
+import { FirstSteps } from "./FirstSteps.js";
+import { FleetWatch } from "./FleetWatch.js";
+
+export function DashboardScreen() {
+	const { loaded } = useConnection();
+	const today = useToday();
+	return (
+		<TopPage title="Dashboard" caption={useOrganisation().name}>
+			{loaded ? (
+				<>
+					<FigureTiles />
+					<FirstSteps />
+					<DayOutlook date={today} untilStarted />
+					<DayOutlook date={addDays(today, 1)} />
+					<FleetWatch />
+				</>
+			) : (
+				<Placeholder />
+			)}
+		</TopPage>
+	);
+}

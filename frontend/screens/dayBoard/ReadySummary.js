@@ -1,0 +1,163 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { Icon } from "../../components/Icon.js";
+import { IconTile } from "../../components/IconTile.js";
+import { Column, Row } from "../../components/Layout.js";
+import { Panel } from "../../components/Panel.js";
+import { Touchable } from "../../components/Touchable.js";
+import { Txt } from "../../components/Txt.js";
+import { useAbilities } from "../../store/hooks.js";
+import { radius, space, themedStyles, TOUCH_TARGET, useIsWide } from "../../theme/index.js";
+import { plural } from "../../utils/words.js";
+import { summaryOf } from "./board.js";
+import { ANSWER_LOOKS, dayTitle, windowText } from "./wording.js";
+
+const FIGURES = {
+	...ANSWER_LOOKS,
+	all: { label: "Scheduled", icon: "people", tone: "text" },
+	withoutVan: { label: "Without a van", icon: "walk", tone: "amber" },
+	free: { label: "Vans free", icon: "bus", tone: "blue" },
+	short: { label: "Vans short", icon: "warning", tone: "red" },
+};
+const ANSWER_FIGURES = ["confirmed", "pending", "declined", "noResponse"];
+const VAN_FIGURES = ["withoutVan", "free", "short"];
+const ONLY_IF_ANY = ["noResponse", "short"];
+
+// With `selected` it is one of a set of filters; without, it leads to another screen.
+const Figure = memo(function Figure({ name, count, selected, onChoose, style }) {
+	const styles = useStyles();
+	const { label, icon, tone } = FIGURES[name];
+	const ink = count > 0 ? tone : "quiet";
+	return (
+		<Touchable
+			{...(selected !== undefined && { role: "radio", "aria-checked": selected })}
+			label={`${count} ${label}`}
+			onPress={() => onChoose(name)}
+			style={[styles.figure, selected && styles.selected, style]}
+			hoverStyle={selected ? styles.selected : undefined}
+		>
+			<Row gap="xs">
+				<Icon name={icon} tone={ink} size={14} />
+				<Txt variant="figure" tone={ink}>
+					{count}
+				</Txt>
+			</Row>
+			<Txt variant="small" tone="quiet" center>
+				{label}
+			</Txt>
+		</Touchable>
+	);
+});
+
+function headlineOf(board, summary, isStaff) {
+	const roster = windowText(board);
+	if (!isStaff || board.date < board.today) {
+		const title = `${summary.confirmed} of ${summary.all} confirmed`;
+		return { icon: "people", tone: "blue", title, detail: roster };
+	}
+	const day = dayTitle(board);
+	if (summary.isReady) {
+		const detail = "Everyone has answered and has what they need";
+		return { icon: "checkmark-circle", tone: "green", title: `${day} is ready`, detail };
+	}
+	const { uncovered, displaced, flagged, short } = summary;
+	const emergencies = [
+		uncovered > 0 && `${plural(uncovered, "shift")} to cover`,
+		displaced > 0 && `${plural(displaced, "van")} to replace`,
+		flagged > 0 && `${plural(flagged, "van")} to check`,
+		short > 0 && `${plural(short, "van")} short`,
+	].filter(Boolean);
+	const title = `${day} is not ready`;
+	return emergencies.length > 0
+		? { icon: "alert-circle", tone: "red", title, detail: emergencies.join(" · ") }
+		: { icon: "hourglass", tone: "amber", title, detail: roster };
+}
+
+function Progress({ summary }) {
+	const styles = useStyles();
+	const { confirmed, declined, all } = summary;
+	return (
+		<View aria-hidden style={styles.track}>
+			<View style={[styles.confirmed, { width: `${(100 * confirmed) / all}%` }]} />
+			<View style={[styles.declined, { width: `${(100 * declined) / all}%` }]} />
+		</View>
+	);
+}
+
+// Its height never depends on the figures, so the rows below it stay where they are.
+export function ReadySummary({ board, filter, onChoose }) {
+	const styles = useStyles();
+	const isWide = useIsWide();
+	const isStaff = useAbilities()("rollCall.run");
+	const summary = summaryOf(board);
+	const { icon, tone, title, detail } = headlineOf(board, summary, isStaff);
+
+	const figure = (name, style) => (
+		<Figure
+			key={name}
+			name={name}
+			count={summary[name]}
+			selected={filter && filter === name}
+			onChoose={onChoose}
+			style={style}
+		/>
+	);
+	const figures = (names) =>
+		names
+			.filter((name) => summary[name] > 0 || name === filter || !ONLY_IF_ANY.includes(name))
+			.map((name) => figure(name, styles.share));
+	const lines = isStaff ? [ANSWER_FIGURES, VAN_FIGURES] : [ANSWER_FIGURES];
+
+	return (
+		<Panel
+			role={filter ? "radiogroup" : "group"}
+			aria-label={`Summary: ${dayTitle(board)}`}
+			style={styles.panel}
+		>
+			<Row gap="md" style={styles.headline}>
+				<IconTile icon={icon} tone={tone} />
+				<Column grow gap="none">
+					<Txt variant="heading" numberOfLines={1}>
+						{title}
+					</Txt>
+					<Txt variant="caption" tone={tone === "red" ? "red" : "quiet"} numberOfLines={1}>
+						{detail}
+					</Txt>
+				</Column>
+				{figure("all")}
+			</Row>
+			<Progress summary={summary} />
+			{(isWide ? [lines.flat()] : lines).map((names) => (
+				<Row key={names[0]} gap="xxs">
+					{figures(names)}
+				</Row>
+			))}
+		</Panel>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	panel: { padding: space.sm, gap: space.xxs },
+	headline: { paddingLeft: space.sm },
+	figure: {
+		minHeight: TOUCH_TARGET,
+		alignItems: "center",
+		padding: space.xs,
+		borderRadius: radius.field,
+		borderWidth: 1,
+		borderColor: "transparent",
+	},
+	share: { flexGrow: 1, flexShrink: 1, flexBasis: "auto" },
+	selected: { backgroundColor: colors.inset, borderColor: colors.tones.blue.ink },
+	track: {
+		flexDirection: "row",
+		height: 6,
+		marginHorizontal: space.sm,
+		marginVertical: space.xs,
+		borderRadius: radius.pill,
+		backgroundColor: colors.hairline,
+		overflow: "hidden",
+	},
+	confirmed: { backgroundColor: colors.tones.green.ink },
+	declined: { backgroundColor: colors.tones.red.ink },
+}));

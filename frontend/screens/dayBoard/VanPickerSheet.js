@@ -1,0 +1,134 @@
+import { useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { Button } from "../../components/Button.js";
+import { Column } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { Notice } from "../../components/Notice.js";
+import { SearchBox } from "../../components/SearchBox.js";
+import { Sheet } from "../../components/Sheet.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { Txt } from "../../components/Txt.js";
+import { space } from "../../theme/index.js";
+import { scrollerProps } from "../../utils/platform.js";
+import { matchesQuery } from "../../utils/words.js";
+import { useOpenIncidents } from "../incidents/useOpenIncidents.js";
+import { VAN_LOOKS } from "./RowParts.js";
+import { useBoardActions } from "./useBoardActions.js";
+import { useMaintenanceCheck } from "./useMaintenanceCheck.js";
+import { vanChoices } from "./vanChoices.js";
+import { dayTitle, shiftText, vanCaption } from "./wording.js";
+
+function chipOf({ van, standing, isUsual }) {
+	if (standing === "taken") return { label: "taken", icon: "person", tone: "neutral" };
+	if (van.status !== "active") return VAN_LOOKS[van.status];
+	if (standing === "held") return { label: "Assigned", icon: "checkmark", tone: "blue" };
+	return isUsual ? { label: "Usual van", icon: "star", tone: "green" } : null;
+}
+
+function VanChoice({ choice, incidents, onChoose, onSwap }) {
+	const { van, holder, standing } = choice;
+	const chip = chipOf(choice);
+	const isTaken = standing === "taken";
+	const caption = isTaken
+		? `${holder.name} has it${choice.isUsual ? " · usual van" : ""}`
+		: vanCaption(van, incidents);
+	return (
+		<ListRow
+			title={van.name}
+			caption={caption}
+			label={[van.name, chip?.label, caption].filter(Boolean).join(", ")}
+			disabled={standing === "offTheRoad"}
+			trailing={chip && <StatusChip {...chip} />}
+			actions={
+				isTaken && (
+					<Button
+						small
+						variant="outlined"
+						label="Swap"
+						aria-label={`Swap ${van.name} with ${holder.name}`}
+						onPress={() => onSwap(choice)}
+					/>
+				)
+			}
+			onPress={() => onChoose(choice)}
+		/>
+	);
+}
+
+export function VanPickerSheet({ board, subject: row, onClose }) {
+	const { give, swap } = useBoardActions();
+	const mayGive = useMaintenanceCheck();
+	const incidents = useOpenIncidents();
+	const [query, setQuery] = useState("");
+	const [refusal, setRefusal] = useState(null);
+	const choices = vanChoices(board, row).filter(
+		({ van, holder }) => !query || matchesQuery(query, van.name, van.plate, holder?.name),
+	);
+
+	function settle(action, vehicleId) {
+		onClose();
+		action(row, vehicleId);
+	}
+
+	async function choose({ van, holder, standing }) {
+		if (standing === "held") onClose();
+		else if (holder) setRefusal(`${van.name} is taken: ${holder.name} has it. Use Swap to trade.`);
+		else if (await mayGive(van, row.name)) settle(give, van.id);
+	}
+
+	async function trade({ van, holder }) {
+		const isAgreed =
+			(await mayGive(van, row.name)) && (await mayGive(board.vehicles[row.vehicleId], holder.name));
+		if (isAgreed) settle(swap, van.id);
+	}
+
+	return (
+		<Sheet
+			scroll={false}
+			title={`Van for ${row.name}`}
+			caption={`${dayTitle(row)} · ${shiftText(row)}`}
+			onClose={onClose}
+			footer={
+				row.vehicleId && (
+					<Button
+						variant="outlined"
+						label={`Free ${row.vanName}`}
+						onPress={() => settle(give, null)}
+					/>
+				)
+			}
+		>
+			<SearchBox label="Search vans" value={query} onChange={setQuery} style={styles.inset} />
+			<FlatList
+				{...scrollerProps}
+				data={choices}
+				initialNumToRender={9}
+				maxToRenderPerBatch={5}
+				windowSize={3}
+				renderItem={({ item }) => (
+					<VanChoice
+						choice={item}
+						incidents={incidents[item.id]}
+						onChoose={choose}
+						onSwap={trade}
+					/>
+				)}
+				ListEmptyComponent={
+					<Txt tone="quiet" center style={styles.nothing}>
+						{query ? `No van matches “${query}”.` : "There are no vans yet. Add them under Fleet."}
+					</Txt>
+				}
+			/>
+			{refusal && (
+				<Column style={styles.inset}>
+					<Notice tone="red" text={refusal} />
+				</Column>
+			)}
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	inset: { marginHorizontal: space.lg },
+	nothing: { padding: space.xxl },
+});

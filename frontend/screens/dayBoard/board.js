@@ -1,0 +1,136 @@
+// A board is one day as Roll Call, Vans and the Dashboard show it:
+//   rows   one for each scheduled person, holding only primitives so that it compares cheaply
+//   day    the same people, in the shape that rules/vans.js takes
+import { naturalKey } from "../../../rules/naturalOrder.js";
+import { hasStarted, statusAt } from "../../../rules/rollCall.js";
+import { buildDay, freeVans, isOffTheRoad, lacksVan } from "../../../rules/vans.js";
+
+const byEmployee = (rows) => new Map(rows.map((row) => [row.employeeId, row]));
+
+// Gives who lost which van to a grounding, and the assignments that stand. A grounding that is
+// still in the outbox counts already, as the server will apply it before anything queued later.
+function afterGroundings({ shiftOf, assignments, holdings, vehicles, zone, now }) {
+	const isBeingTaken = ({ employeeId, vehicleId }) =>
+		vehicles[vehicleId]?.pending &&
+		isOffTheRoad(vehicles[vehicleId]) &&
+		shiftOf.has(employeeId) &&
+		!hasStarted(shiftOf.get(employeeId), zone, now);
+	const wasTaken = (holding) =>
+		holding.releasedAt ? isOffTheRoad({ status: holding.releaseReason }) : isBeingTaken(holding);
+	const losses = holdings.filter(wasTaken).sort((a, b) => a.version - b.version);
+	return {
+		lossOf: byEmployee([...losses, ...assignments.filter(isBeingTaken)]),
+		standing: assignments.filter((assignment) => !isBeingTaken(assignment)),
+	};
+}
+
+function answerFields(rollCall = {}, { employees, users }) {
+	const overrider = employees[users[rollCall.overrideBy]?.employeeId];
+	return {
+		reason: rollCall.reason,
+		respondedAt: rollCall.respondedAt,
+		arrivedLate: rollCall.arrivedLate,
+		overrideAt: rollCall.overrideAt,
+		overriderName: overrider?.fullName,
+		shiftChanged: Boolean(rollCall.shiftChangedAt),
+		freedVehicleId: rollCall.freedVehicleId,
+	};
+}
+
+// `shifts`, `rollCalls`, `assignments` and `holdings` list that date's records; the rest are by id.
+export function buildBoard(records) {
+	const { date, today, zone, now, shifts, rollCalls, employees, users, vehicles, shiftTypes } =
+		records;
+	const shiftOf = byEmployee(shifts);
+	const answerOf = byEmployee(rollCalls);
+	const { lossOf, standing } = afterGroundings({ ...records, shiftOf });
+	const assignmentOf = byEmployee(standing);
+	const accountOf = byEmployee(Object.values(users).filter(({ active }) => active));
+	const day = buildDay({
+		vehicles: Object.values(vehicles),
+		shiftTypes: Object.values(shiftTypes),
+		usualVans: Object.values(records.usualVans),
+		shifts,
+		rollCalls,
+		assignments: standing,
+	});
+	const nameOf = (employeeId) => employees[employeeId]?.fullName ?? "Unknown driver";
+	const isWorking = (id) => shiftOf.has(id) && answerOf.get(id)?.status !== "declined";
+	const covers = rollCalls.filter(({ coveredBy }) => isWorking(coveredBy));
+	const coverFor = new Map(covers.map(({ employeeId, coveredBy }) => [employeeId, coveredBy]));
+	const coveredBy = new Map(covers.map(({ employeeId, coveredBy }) => [coveredBy, employeeId]));
+
+	const rows = day.crew.map((member) => {
+		const { employeeId: id, vehicleId } = member;
+		const shift = shiftOf.get(id);
+		const type = shiftTypes[shift.shiftTypeId];
+		const status = statusAt(answerOf.get(id), shift, zone, now);
+		const van = vehicles[vehicleId];
+		const loss = lossOf.get(id);
+		const lostVan = vehicles[loss?.vehicleId];
+		return {
+			id,
+			date,
+			today,
+			zone,
+			name: nameOf(id),
+			sortKey: naturalKey(nameOf(id)),
+			phone: employees[id]?.phone,
+			isOnLeave: employees[id]?.status === "onLeave",
+			hasAccount: accountOf.has(id),
+			shiftTypeId: shift.shiftTypeId,
+			shiftName: type?.name ?? "Shift",
+			start: shift.start,
+			end: shift.end,
+			isReserve: Boolean(type?.isReserve),
+			started: hasStarted(shift, zone, now),
+			status,
+			...answerFields(answerOf.get(id), records),
+			needsCover: status === "declined" && !type?.isReserve && !coverFor.has(id) && date >= today,
+			coverName: coverFor.has(id) ? nameOf(coverFor.get(id)) : null,
+			coveringName: coveredBy.has(id) ? nameOf(coveredBy.get(id)) : null,
+			vehicleId,
+			vanName: van?.name,
+			plate: van?.plate,
+			vanTrouble: van && van.status !== "active" && date >= today ? van.status : null,
+			lacksVan: lacksVan(member),
+			holdsIdleVan: Boolean(van) && status === "noResponse" && date >= today,
+			lostVehicleId: lostVan?.id,
+			lostVanName: lostVan?.name,
+			lostBecause: loss && (loss.releaseReason ?? lostVan?.status),
+			isDisplaced: Boolean(lostVan) && !vehicleId && status !== "declined",
+			pending: Boolean(answerOf.get(id)?.pending || assignmentOf.get(id)?.pending),
+		};
+	});
+	return { date, today, zone, now, day, vehicles, rows, freeVanIds: freeVans(day) };
+}
+
+export const rowOf = (board, employeeId) => board.rows.find(({ id }) => id === employeeId);
+
+export const holderOf = (board, vehicleId) => board.rows.find((row) => row.vehicleId === vehicleId);
+
+// The van that a decline freed, if it can be handed on without anyone choosing it.
+export const freedVanOf = (board, { freedVehicleId }) =>
+	board.freeVanIds.includes(freedVehicleId) ? board.vehicles[freedVehicleId] : null;
+
+export function summaryOf({ rows, freeVanIds }) {
+	const count = (isCounted) => rows.filter(isCounted).length;
+	const withStatus = (status) => count((row) => row.status === status);
+	const withoutVan = count((row) => row.lacksVan);
+	const figures = {
+		all: rows.length,
+		confirmed: withStatus("confirmed"),
+		pending: withStatus("pending"),
+		declined: withStatus("declined"),
+		noResponse: withStatus("noResponse"),
+		withoutVan,
+		free: freeVanIds.length,
+		short: Math.max(0, withoutVan - freeVanIds.length),
+		uncovered: count((row) => row.needsCover),
+		displaced: count((row) => row.isDisplaced && row.lacksVan),
+		flagged: count((row) => row.vanTrouble),
+	};
+	const { pending, noResponse, uncovered, flagged } = figures;
+	const unsettled = pending + noResponse + withoutVan + uncovered + flagged;
+	return { ...figures, isReady: rows.length > 0 && unsettled === 0 };
+}

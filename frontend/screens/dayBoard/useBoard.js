@@ -1,0 +1,79 @@
+import { useIsFocused } from "@react-navigation/native";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { useMemo } from "react";
+import { shallowEqual, useSelector } from "react-redux";
+import {
+	selectOrganisation,
+	selectRecords,
+	selectTable,
+	selectToday,
+} from "../../store/selectors.js";
+import { useIsHeld, useOlder } from "../../store/useOlder.js";
+import { buildBoard } from "./board.js";
+
+const table = (kind) => (state) => selectTable(state, kind);
+
+const recordsOn = (date, kind) =>
+	createSelector(
+		(state) => selectRecords(state, kind),
+		(records) => records.filter((record) => record.date === date),
+		{ memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+	);
+
+// A row keeps its identity until something in it changes, so that only changed rows render.
+export function createBoardSelector(date) {
+	const inputs = Object.entries({
+		today: selectToday,
+		zone: (state) => selectOrganisation(state)?.timeZone ?? "UTC",
+		now: (state) => state.clock.minute,
+		shifts: recordsOn(date, "scheduleEntries"),
+		rollCalls: recordsOn(date, "rollCalls"),
+		assignments: recordsOn(date, "vanAssignments"),
+		holdings: recordsOn(date, "vanHoldings"),
+		employees: table("employees"),
+		users: table("users"),
+		vehicles: table("vehicles"),
+		shiftTypes: table("shiftTypes"),
+		usualVans: table("usualVans"),
+	});
+	let known = new Map();
+	const build = lruMemoize((records) => {
+		const board = buildBoard({ date, ...records });
+		const rows = board.rows.map((row) =>
+			shallowEqual(known.get(row.id), row) ? known.get(row.id) : row,
+		);
+		known = new Map(rows.map((row) => [row.id, row]));
+		return { ...board, rows };
+	}, shallowEqual);
+	return (state) => build(Object.fromEntries(inputs.map(([key, select]) => [key, select(state)])));
+}
+
+// For an action, which must work from this instant's records rather than the last render's.
+export const readBoard = (client, date) => createBoardSelector(date)(client.store.getState());
+
+const always = () => true;
+
+// A screen that lies behind another stays mounted; its board stands still until it is back.
+export function useBoard(date) {
+	const select = useMemo(() => createBoardSelector(date), [date]);
+	return useSelector(select, useIsFocused() ? Object.is : always);
+}
+
+function useDayRecords(kind, path, query, date) {
+	return useOlder(kind, path, query, { enabled: !useIsHeld(kind, date), all: true });
+}
+
+// Reads a day that lies beyond the snapshot. Gives { loading, error, retry }.
+export function useDayLoad(date) {
+	const reads = [
+		useDayRecords("scheduleEntries", "/schedule", { from: date, to: date }, date),
+		useDayRecords("rollCalls", "/roll-call", { date }, date),
+		useDayRecords("vanAssignments", "/vans", { date }, date),
+	];
+	const failed = reads.find(({ error }) => error);
+	return {
+		loading: reads.some(({ loading }) => loading),
+		error: failed?.error,
+		retry: () => reads.forEach(({ retry }) => retry()),
+	};
+}

@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { Button } from "../../components/Button.js";
+import { Column, Row } from "../../components/Layout.js";
+import { Txt } from "../../components/Txt.js";
+import { space, themedStyles } from "../../theme/index.js";
+import { plural } from "../../utils/words.js";
+import { sortRows } from "../dayBoard/arrangement.js";
+import { useBoardActions } from "../dayBoard/useBoardActions.js";
+import { someNames } from "../dayBoard/wording.js";
+
+function situationOf({ needing, free, filled }) {
+	const need = `${plural(needing.length, "driver needs", "drivers need")} a van`;
+	if (needing.length > 0 && free > 0) {
+		return { title: need, text: `${free} free. Usual vans go first.` };
+	}
+	const title = filled ? `${plural(filled.given, "van")} given` : need;
+	if (needing.length === 0) {
+		return filled
+			? { title, text: "Everyone who needs a van has one." }
+			: { title: "Everyone who needs a van has one", text: "Tap a driver to change theirs." };
+	}
+	const names = someNames(sortRows(needing).map(({ name }) => name));
+	return { title, text: `No active van is free for ${names}.`, tone: "red" };
+}
+
+export function FillBar({ board }) {
+	const styles = useStyles();
+	const { fill } = useBoardActions();
+	const [filled, setFilled] = useState(null);
+	if (board.date < board.today) return null;
+
+	const needing = board.rows.filter(({ lacksVan }) => lacksVan);
+	const free = board.freeVanIds.length;
+	const { title, text, tone } = situationOf({ needing, free, filled });
+
+	function undo() {
+		filled.undo();
+		setFilled(null);
+	}
+
+	// Fill keeps its place, so that a double tap cannot land on Undo.
+	return (
+		<Row style={styles.bar}>
+			<Column grow gap="none" role="status">
+				<Txt variant="strong">{title}</Txt>
+				<Txt variant="caption" tone={tone}>
+					{text}
+				</Txt>
+			</Column>
+			{filled && (
+				<Button small variant="outlined" label="Undo" aria-label="Undo fill" onPress={undo} />
+			)}
+			<Button
+				small
+				label="Fill vans"
+				disabled={needing.length === 0 || free === 0}
+				onPress={() => setFilled(fill(board.date) ?? filled)}
+			/>
+		</Row>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	bar: {
+		paddingHorizontal: space.lg,
+		paddingVertical: space.md,
+		borderTopWidth: 1,
+		borderColor: colors.hairline,
+	},
+}));
