@@ -4,8 +4,8 @@ import { ListRow } from "../../components/ListRow.js";
 import { Section } from "../../components/Section.js";
 import { useRecords } from "../../store/hooks.js";
 import { plural } from "../../utils/words.js";
-import { VAN_LOOKS } from "../dayBoard/RowParts.js";
 import { incidentsText, someNames } from "../dayBoard/wording.js";
+import { VAN_STATUSES } from "../fleet/vanStatuses.js";
 import { useOpenIncidents } from "../incidents/useOpenIncidents.js";
 
 export function FleetWatch() {
@@ -17,7 +17,7 @@ export function FleetWatch() {
 	function concernAbout(status, words) {
 		const vans = fleet.filter((van) => van.status === status);
 		const title = `${plural(vans.length, "van")} ${words}`;
-		return { ...VAN_LOOKS[status], vans, title, screen: "Fleet" };
+		return { ...VAN_STATUSES[status], vans, title, screen: "Fleet" };
 	}
 
 	const concerns = [

@@ -1,21 +1,16 @@
 import { StatusChip } from "../../components/StatusChip.js";
 import { Txt } from "../../components/Txt.js";
+import { VAN_STATUSES } from "../fleet/vanStatuses.js";
 import { ANSWER_LOOKS } from "./wording.js";
 
 export function AnswerChip({ status }) {
 	return <StatusChip {...ANSWER_LOOKS[status]} />;
 }
 
-export const VAN_LOOKS = {
-	active: { icon: "bus", tone: "blue" },
-	maintenance: { label: "Maintenance", icon: "construct", tone: "amber" },
-	grounded: { label: "Grounded", icon: "ban", tone: "red" },
-	retired: { label: "Retired", icon: "archive", tone: "neutral" },
-};
-
 export function VanChip({ row }) {
 	if (row.vehicleId) {
-		return <StatusChip {...VAN_LOOKS[row.vanTrouble ?? "active"]} label={row.vanName} />;
+		const look = VAN_STATUSES[row.vanTrouble] ?? { icon: "bus", tone: "blue" };
+		return <StatusChip {...look} label={row.vanName} />;
 	}
 	return row.lacksVan ? <StatusChip label="No van" icon="walk" /> : null;
 }

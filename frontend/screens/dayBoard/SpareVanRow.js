@@ -1,8 +1,8 @@
 import { isOffTheRoad } from "../../../rules/vans.js";
 import { ListRow } from "../../components/ListRow.js";
 import { StatusChip } from "../../components/StatusChip.js";
+import { VAN_STATUSES } from "../fleet/vanStatuses.js";
 import { useOpenIncidents } from "../incidents/useOpenIncidents.js";
-import { VAN_LOOKS } from "./RowParts.js";
 import { useOpenSheet } from "./SheetContext.js";
 import { vanCaption } from "./wording.js";
 
@@ -10,14 +10,14 @@ import { vanCaption } from "./wording.js";
 export function SpareVanRow({ van, date }) {
 	const openSheet = useOpenSheet();
 	const caption = vanCaption(van, useOpenIncidents()[van.id]);
-	const look = VAN_LOOKS[van.status];
+	const look = van.status === "active" ? null : VAN_STATUSES[van.status];
 	return (
 		<ListRow
 			title={van.name}
 			caption={caption}
-			label={`${van.name}, ${look.label ?? "Free"}, ${caption}`}
+			label={`${van.name}, ${look?.label ?? "Free"}, ${caption}`}
 			disabled={isOffTheRoad(van)}
-			trailing={look.label && <StatusChip {...look} />}
+			trailing={look && <StatusChip {...look} />}
 			onPress={() => openSheet("spareVan", { date, id: van.id })}
 		/>
 	);

@@ -11,8 +11,8 @@ import { Txt } from "../../components/Txt.js";
 import { space } from "../../theme/index.js";
 import { scrollerProps } from "../../utils/platform.js";
 import { matchesQuery } from "../../utils/words.js";
+import { VAN_STATUSES } from "../fleet/vanStatuses.js";
 import { useOpenIncidents } from "../incidents/useOpenIncidents.js";
-import { VAN_LOOKS } from "./RowParts.js";
 import { useBoardActions } from "./useBoardActions.js";
 import { useMaintenanceCheck } from "./useMaintenanceCheck.js";
 import { vanChoices } from "./vanChoices.js";
@@ -20,7 +20,7 @@ import { dayTitle, shiftText, vanCaption } from "./wording.js";
 
 function chipOf({ van, standing, isUsual }) {
 	if (standing === "taken") return { label: "taken", icon: "person", tone: "neutral" };
-	if (van.status !== "active") return VAN_LOOKS[van.status];
+	if (van.status !== "active") return VAN_STATUSES[van.status];
 	if (standing === "held") return { label: "Assigned", icon: "checkmark", tone: "blue" };
 	return isUsual ? { label: "Usual van", icon: "star", tone: "green" } : null;
 }

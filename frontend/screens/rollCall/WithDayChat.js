@@ -1,20 +1,21 @@
 import { memo, useState } from "react";
 import { View } from "react-native";
+import { threadIdOf } from "../../../rules/ids.js";
+import { CountBadge } from "../../components/CountBadge.js";
 import { Icon } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Panel } from "../../components/Panel.js";
 import { Txt } from "../../components/Txt.js";
+import { useViewer } from "../../store/hooks.js";
 import { space, themedStyles } from "../../theme/index.js";
 import { shortDate } from "../../utils/dates.js";
 import { ChatPanel } from "../chat/ChatPanel.js";
+import { useUnreadCount } from "../chat/useUnread.js";
 import { SidePane } from "../dayBoard/SidePane.js";
 
 const titleOf = (date) => `Chat for ${shortDate(date)}`;
 
-function DayThread({ date }) {
-	const styles = useStyles();
-	return <ChatPanel key={date} thread={{ kind: "rollCall", date }} style={styles.fill} />;
-}
+const threadOf = (date) => ({ kind: "rollCall", date });
 
 const ChatBeside = memo(function ChatBeside({ date }) {
 	const styles = useStyles();
@@ -23,7 +24,7 @@ const ChatBeside = memo(function ChatBeside({ date }) {
 			<Txt variant="strong" level={2} style={styles.heading}>
 				{titleOf(date)}
 			</Txt>
-			<DayThread date={date} />
+			<ChatPanel thread={threadOf(date)} />
 		</Panel>
 	);
 });
@@ -32,16 +33,23 @@ const ChatBeside = memo(function ChatBeside({ date }) {
 const ChatBelow = memo(function ChatBelow({ date }) {
 	const styles = useStyles();
 	const [isOpen, setIsOpen] = useState(false);
+	const unread = useUnreadCount(threadIdOf(useViewer().orgId, threadOf(date)));
 	return (
 		<View style={[styles.dock, isOpen && styles.open]}>
 			<ListRow
 				leading={<Icon name="chatbubbles-outline" tone="blue" />}
 				title={titleOf(date)}
-				trailing={<Icon name={isOpen ? "chevron-down" : "chevron-up"} />}
+				label={titleOf(date) + (unread > 0 ? `, ${unread} unread` : "")}
+				trailing={
+					<>
+						<CountBadge count={unread} />
+						<Icon name={isOpen ? "chevron-down" : "chevron-up"} />
+					</>
+				}
 				aria-expanded={isOpen}
 				onPress={() => setIsOpen(!isOpen)}
 			/>
-			{isOpen && <DayThread date={date} />}
+			{isOpen && <ChatPanel thread={threadOf(date)} />}
 		</View>
 	);
 });
