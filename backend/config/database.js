@@ -25,7 +25,7 @@ export async function withEngine(settings, work) {
 export async function openDatabase(settings) {
 	const engine = openEngine(settings);
 	const beforeUpgrade = () =>
-		engine.copyTo?.(embeddedFile(newSafetyCopy(settings.dataDir, "upgrade")));
+		engine.copyTo?.(embeddedFile(newSafetyCopy(settings.dataDir, "before-upgrade")));
 	try {
 		await migrate(engine, { beforeUpgrade });
 	} catch (error) {

@@ -52,11 +52,14 @@ export async function startScratchPostgres() {
 			stdio: "pipe",
 		});
 
+	const settings = `-p ${port} -h 127.0.0.1 -k "" -c max_connections=300`;
+	const start = () => call("pg_ctl", "--log=log", "--wait", "-o", settings, "start");
+	// No orderly shutdown, as in a power cut.
+	const crash = () => call("pg_ctl", "--mode=immediate", "stop");
+
 	function stop() {
 		process.off("exit", stop);
-		if (existsSync(path.join(folder, "cluster/postmaster.pid"))) {
-			call("pg_ctl", "--mode=immediate", "stop");
-		}
+		if (existsSync(path.join(folder, "cluster/postmaster.pid"))) crash();
 		rmSync(folder, { recursive: true, force: true });
 	}
 	process.on("exit", stop);
@@ -72,7 +75,6 @@ export async function startScratchPostgres() {
 		"UTF8",
 		"--no-sync",
 	);
-	const settings = `-p ${port} -h 127.0.0.1 -k "" -c max_connections=300`;
-	call("pg_ctl", "--log=log", "--wait", "-o", settings, "start");
-	return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, stop };
+	start();
+	return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, crash, stop };
 }

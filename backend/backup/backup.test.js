@@ -1,0 +1,156 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { openHttp } from "../../frontend/services/http.js";
+import { openSocket } from "../../frontend/services/socket.js";
+import { createClient } from "../../frontend/store/client.js";
+import { selectMirrored } from "../../frontend/store/selectors.js";
+import { memoryDevice } from "../../frontend/testing/memoryDevice.js";
+import { withEngine } from "../config/database.js";
+import { embeddedFile } from "../config/embeddedEngine.js";
+import { readSettings } from "../config/settings.js";
+import {
+	assertRestored,
+	scratchHost,
+	smallPhoto,
+	viewOf,
+	workAnEvening,
+} from "../testing/hosting.js";
+import { runCommand } from "../testing/serverProcess.js";
+import { callerOf, PASSWORD } from "../testing/stationBuilder.js";
+import { eventually } from "../testing/testServer.js";
+import { listPhotos } from "./archive.js";
+import { backUp } from "./backUp.js";
+import { restore } from "./restore.js";
+
+async function backedUpStation(t) {
+	const host = await scratchHost(t);
+	const server = await host.start();
+	const station = await workAnEvening(server.url);
+	const before = await viewOf(server.url, station);
+	const file = join((await scratchHost(t, null)).dataDir, "evening.tar.gz");
+	const { status, output } = await runCommand(["backup", file], host.variables);
+	assert.equal(status, 0, output);
+	return { host, server, station, before, file, settings: readSettings(host.variables) };
+}
+
+test("a backup taken beside the server comes back whole somewhere else", async (t) => {
+	const { station, before, file } = await backedUpStation(t);
+	assert.equal(statSync(file).mode & 0o077, 0);
+
+	const elsewhere = await scratchHost(t);
+	const { status, output } = await runCommand(["restore", file], elsewhere.variables);
+	assert.equal(status, 0, output);
+	const { url } = await elsewhere.start();
+	assertRestored(await viewOf(url, station), before);
+	const { email } = station.driver;
+	assert.equal(
+		(await callerOf(url).post("/auth/login", { email, password: PASSWORD })).status,
+		200,
+	);
+});
+
+test("a backup taken during writes is of one moment", async (t) => {
+	const host = await scratchHost(t);
+	const station = await workAnEvening((await host.start()).url);
+	const file = join(host.dataDir, "busy.tar.gz");
+	let added = 0;
+	let isWriting = true;
+	const writers = Array.from({ length: 4 }, async () => {
+		while (isWriting) await station.addVan(`W${(added += 1)}`);
+	});
+	await eventually(() => added > 20);
+	await backUp(readSettings(host.variables), file).finally(() => (isWriting = false));
+	await Promise.all(writers);
+
+	const settings = readSettings((await scratchHost(t)).variables);
+	await restore(settings, file);
+	await withEngine(settings, async ({ query }) => {
+		const [{ lastVersion }] = await query(`SELECT "lastVersion" FROM organisations`);
+		const versions = async (table) =>
+			(await query(`SELECT version FROM "${table}" ORDER BY version`)).map((row) => row.version);
+		assert.equal((await versions("vehicles")).at(-1), lastVersion);
+		assert.deepEqual(await versions("vehicleStatusChanges"), await versions("vehicles"));
+	});
+});
+
+test("a restore replaces a station only when told to, and keeps what it replaced", async (t) => {
+	const { host, server, station, before, file, settings } = await backedUpStation(t);
+	const photos = await listPhotos(host.dataDir);
+	await station.addVan("Later");
+	await station.owner.upload("/media", await smallPhoto());
+	const laterPhotos = await listPhotos(host.dataDir);
+
+	await assert.rejects(restore(settings, file, { overwrite: true }), /running/);
+	await server.stop("SIGTERM");
+	await assert.rejects(restore(settings, file), /add --overwrite/);
+	const { kept } = await restore(settings, file, { overwrite: true });
+
+	assertRestored(await viewOf((await host.start()).url, station), before);
+	assert.deepEqual((await listPhotos(host.dataDir)).sort(), photos.sort());
+	assert.deepEqual((await listPhotos(kept)).sort(), laterPhotos.sort());
+	const vans = await withEngine({ dataDir: kept }, ({ query }) => query("SELECT id FROM vehicles"));
+	assert.equal(vans.length, 2);
+});
+
+test("a damaged backup is refused and changes nothing", async (t) => {
+	const { host, server, station, before, file, settings } = await backedUpStation(t);
+	await server.stop("SIGTERM");
+	const whole = readFileSync(file);
+	const flipped = Buffer.from(whole);
+	flipped[whole.length >> 1] ^= 0xff;
+
+	for (const bytes of [whole.subarray(0, -4), whole.subarray(0, 900), flipped, "a letter", ""]) {
+		writeFileSync(file, bytes);
+		await assert.rejects(restore(settings, file, { overwrite: true }), /not a whole/);
+	}
+	assert.deepEqual(readdirSync(join(host.dataDir, "copies")), []);
+	assert.deepEqual(await viewOf((await host.start()).url, station), before);
+});
+
+test("a restore repairs an embedded database that no longer opens", async (t) => {
+	const { station, before, file } = await backedUpStation(t);
+	const broken = await scratchHost(t, null);
+	writeFileSync(embeddedFile(broken.dataDir), "not a database ".repeat(500));
+	await assert.rejects(restore(readSettings(broken.variables), file), /add --overwrite/);
+	await restore(readSettings(broken.variables), file, { overwrite: true });
+	assertRestored(await viewOf((await broken.start()).url, station), before);
+});
+
+test("a backup neither overwrites a file nor invents a database", async (t) => {
+	const { file, settings } = await backedUpStation(t);
+	await assert.rejects(backUp(settings, file), /already exists/);
+	const dataDir = join(settings.dataDir, "mistyped");
+	await assert.rejects(backUp({ dataDir }, `${file}.2`), /no database in/);
+	assert.equal(existsSync(dataDir), false);
+});
+
+test("a device follows a restore, and still sends what it had queued", async (t) => {
+	const { host, server, station, file, settings } = await backedUpStation(t);
+	const client = createClient({ ...memoryDevice(server.url), openHttp, openSocket });
+	t.after(client.stop);
+	const vans = () => Object.values(selectMirrored(client.store.getState(), "vehicles").rows);
+	const names = () =>
+		String(
+			vans()
+				.map(({ name }) => name)
+				.sort(),
+		);
+
+	// Its session must be in the backup.
+	await client.start();
+	await client.signIn("/auth/login", { email: station.owner.email, password: PASSWORD });
+	await backUp(settings, `${file}.2`);
+	await station.addVan("Lost");
+	await station.owner.must("patch", `/vehicles/${station.van.id}`, { name: "Renamed" });
+	await eventually(() => names() === "Lost,Renamed");
+
+	await server.stop("SIGTERM");
+	const body = { id: randomUUID(), name: "Queued", plate: "Q1" };
+	await client.write({ label: "Add a van", method: "post", path: "/vehicles", body, effects: [] });
+	await restore(settings, `${file}.2`, { overwrite: true });
+	await host.start({ PORT: new URL(server.url).port });
+	await eventually(() => names() === "Queued,V1");
+});

@@ -1,0 +1,144 @@
+import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { open, rename, rm } from "node:fs/promises";
+import { join } from "node:path";
+import { withEngine } from "../config/database.js";
+import { lockData } from "../config/dataLock.js";
+import { embeddedFile } from "../config/embeddedEngine.js";
+import { migrate } from "../config/migrate.js";
+import { requireData } from "../config/records.js";
+import { newSafetyCopy } from "../config/safetyCopies.js";
+import { RELAY_NAME } from "../sync/relay.js";
+import { OperatorError } from "../utils/operatorError.js";
+import { listPhotos, photosIn, unpackArchive, withStaging } from "./archive.js";
+import { copyDatabase, linkPhotos } from "./backUp.js";
+import { columnsByTable, copyTables } from "./copyTables.js";
+
+const holdsStation = async (engine) =>
+	(await columnsByTable(engine)).has("organisations") &&
+	(await engine.query("SELECT id FROM organisations LIMIT 1")).length > 0;
+
+async function requireNoServer(postgres) {
+	const relays = await postgres.query(
+		"SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1",
+		[RELAY_NAME],
+	);
+	if (relays.length > 0) {
+		throw new OperatorError("Station Ops is running on that database. Stop every process first.");
+	}
+}
+
+async function withDataLock(dataDir, work) {
+	const unlock = lockData(dataDir);
+	return work().finally(unlock);
+}
+
+async function flush(path) {
+	const file = await open(path);
+	await file.sync().finally(() => file.close());
+}
+
+// Brings the unpacked database up to this release. The new epoch tells devices that versions have
+// gone backwards, so they drop what they hold and keep only their unsent writes.
+const prepare = (staging) =>
+	withEngine({ dataDir: staging }, async (staged) => {
+		const [{ quick_check: verdict }] = staged.query("PRAGMA quick_check");
+		if (verdict !== "ok") throw new OperatorError("The database in that backup is damaged.");
+		await migrate(staged);
+		await staged.write((run) => {
+			for (const { id } of run("SELECT id FROM organisations")) {
+				run("UPDATE organisations SET epoch = $2 WHERE id = $1", [id, randomUUID()]);
+			}
+		});
+	});
+
+// Photos are added before the records change and removed after, so that a restore which is cut
+// short leaves no record without its photo.
+async function bringBack(file, { dataDir }, { isOccupied, overwrite, replaceRecords }) {
+	if (isOccupied && !overwrite) {
+		throw new OperatorError(
+			"There is already a station here. To replace it with the backup, add --overwrite.",
+		);
+	}
+	return withStaging(dataDir, async (staging) => {
+		const manifest = await unpackArchive(file, staging);
+		await prepare(staging);
+		const wanted = new Set(await listPhotos(staging));
+		const kept = isOccupied ? newSafetyCopy(dataDir, "before-restore") : null;
+		if (kept) await linkPhotos(dataDir, kept);
+
+		// One that is here may be damaged, which may be the reason for the restore.
+		const photoAt = (name) => join(photosIn(dataDir), name);
+		for (const name of wanted) await rm(photoAt(name), { force: true });
+		await linkPhotos(staging, dataDir);
+		for (const name of wanted) await flush(photoAt(name));
+		await replaceRecords(staging, kept);
+		for (const name of kept ? await listPhotos(dataDir) : []) {
+			if (!wanted.has(name)) await rm(photoAt(name));
+		}
+		return { ...manifest, kept };
+	});
+}
+
+async function restoreEmbedded(file, settings, overwrite) {
+	const { dataDir } = settings;
+	// A file too damaged to read may still be someone's records.
+	const isOccupied =
+		existsSync(embeddedFile(dataDir)) &&
+		(await withEngine(settings, holdsStation).catch(() => true));
+
+	async function replaceRecords(staging, kept) {
+		for (const suffix of ["-wal", "-shm", ""]) {
+			const part = embeddedFile(dataDir) + suffix;
+			if (kept && existsSync(part)) await rename(part, embeddedFile(kept) + suffix);
+			else await rm(part, { force: true });
+		}
+		await rename(embeddedFile(staging), embeddedFile(dataDir));
+		await flush(embeddedFile(dataDir));
+	}
+	return bringBack(file, settings, { isOccupied, overwrite, replaceRecords });
+}
+
+async function fillPostgres(postgres, dataDir) {
+	await migrate(postgres);
+	await withEngine({ dataDir }, (embedded) => copyTables(embedded, postgres));
+}
+
+// Gives the backup's manifest, and as `kept` the folder that holds whatever it replaced.
+export function restore(settings, file, { overwrite } = {}) {
+	if (!settings.databaseUrl) {
+		return withDataLock(settings.dataDir, () => restoreEmbedded(file, settings, overwrite));
+	}
+	return withEngine(settings, async (postgres) => {
+		await requireNoServer(postgres);
+		const isOccupied = await holdsStation(postgres);
+		async function replaceRecords(staging, kept) {
+			if (kept) await copyDatabase(postgres, kept);
+			await fillPostgres(postgres, staging);
+		}
+		return bringBack(file, settings, { isOccupied, overwrite, replaceRecords });
+	});
+}
+
+// Versions, sessions and photos stay as they are, so devices notice nothing.
+// Gives the folder to which the embedded database was moved.
+export async function moveToPostgres(settings) {
+	const { dataDir, databaseUrl } = settings;
+	if (!databaseUrl) throw new OperatorError("Set DATABASE_URL to the database to move to.");
+	requireData({ dataDir });
+
+	return withDataLock(dataDir, async () => {
+		await withEngine(settings, async (postgres) => {
+			await requireNoServer(postgres);
+			if (await holdsStation(postgres)) {
+				throw new OperatorError("The database at DATABASE_URL already holds a station.");
+			}
+			await withEngine({ dataDir }, migrate);
+			await fillPostgres(postgres, dataDir);
+		});
+		// Or a server started without DATABASE_URL would serve stale records as if they were current.
+		const kept = newSafetyCopy(dataDir, "before-move");
+		await rename(embeddedFile(dataDir), embeddedFile(kept));
+		return kept;
+	});
+}
