@@ -7,7 +7,7 @@ import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promise
 import { join, relative } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
-import { Pack, Unpack } from "tar";
+import { Pack, UnpackSync } from "tar";
 import { toTimestamp } from "../../rules/dates.js";
 import { embeddedFile } from "../config/embeddedEngine.js";
 import { newSafetyCopy } from "../config/safetyCopies.js";
@@ -60,7 +60,8 @@ export async function packArchive(staging, file) {
 
 export async function unpackArchive(file, staging) {
 	const damaged = (why) => new OperatorError(`${file} is not a whole Station Ops backup: ${why}.`);
-	const unpack = new Unpack({
+	// The other kind goes on writing after an error, into a folder that is being removed.
+	const unpack = new UnpackSync({
 		cwd: staging,
 		strict: true,
 		preserveOwner: false,

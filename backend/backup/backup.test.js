@@ -7,6 +7,7 @@ import { openHttp } from "../../frontend/services/http.js";
 import { openSocket } from "../../frontend/services/socket.js";
 import { createClient } from "../../frontend/store/client.js";
 import { selectMirrored } from "../../frontend/store/selectors.js";
+import { creating } from "../../frontend/store/writes.js";
 import { memoryDevice } from "../../frontend/testing/memoryDevice.js";
 import { withEngine } from "../config/database.js";
 import { embeddedFile } from "../config/embeddedEngine.js";
@@ -148,8 +149,8 @@ test("a device follows a restore, and still sends what it had queued", async (t)
 	await eventually(() => names() === "Lost,Renamed");
 
 	await server.stop("SIGTERM");
-	const body = { id: randomUUID(), name: "Queued", plate: "Q1" };
-	await client.write({ label: "Add a van", method: "post", path: "/vehicles", body, effects: [] });
+	const values = { id: randomUUID(), name: "Queued", plate: "Q1" };
+	client.write(creating({ label: "Add a van", kind: "vehicles", path: "/vehicles", values }));
 	await restore(settings, `${file}.2`, { overwrite: true });
 	await host.start({ PORT: new URL(server.url).port });
 	await eventually(() => names() === "Queued,V1");
