@@ -52,7 +52,7 @@ export function code(cell) {
 
 export function phone(cell, warn) {
 	const text = code(cell);
-	if (/^\d\d?([,.]\d{3}){3}$/.test(text)) return text.replace(/\D/g, "");
+	if (/^\d\d?([,. ]\d{3}){3}$/.test(text)) return text.replace(/\D/g, "");
 	if (!/^[+(]*\d[\d ().–/-]{5,}( ?(x|ext\.?) ?\d+)?$/i.test(text)) {
 		warn("does not look like a phone number. It is kept as written");
 	}

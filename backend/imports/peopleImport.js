@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { employeeSchema } from "../../rules/schemas/employees.js";
 import { addEmployee, editEmployee } from "../services/employeeService.js";
+import { unusedInvites } from "../services/grantService.js";
 import { code, keyOf, keyword, name, paragraphs, phone, words } from "./cells.js";
 import { dateReader } from "./dateCells.js";
 import { openDirectory } from "./directory.js";
@@ -110,6 +111,11 @@ async function savePerson(station, people, stored, { workPhone, role, ...values 
 	if (stored) {
 		if (role && role !== stored.role)
 			warn(`Stays a ${stored.role}: an import never changes a role.`);
+		const isNewEmail = values.email && values.email !== stored.email;
+		if (isNewEmail && (await unusedInvites(station, { employeeId: stored.id })).length > 0) {
+			delete values.email;
+			warn("Keeps the stored email, since a new one would cancel their invite. Change it in HR.");
+		}
 		return editEmployee(station, { ...values, id: stored.id });
 	}
 	if (!values.fullName) throw badRow("The name is blank, and a new person needs one.");

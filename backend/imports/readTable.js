@@ -81,15 +81,20 @@ function findHeader(sheets, layout, warnings) {
 	return header;
 }
 
+// A line of dashes or the like, drawn for the eye.
+const isRule = ({ cells }) =>
+	cells.every((cell) => cell.length < 200 && /^[\s\-=_`*]*$/.test(cell));
+
 function rowsBelow(header) {
 	const all = header.sheet.readRows(MOST_TITLE_ROWS + 1 + MOST_ROWS + 1);
 	const broken = all.find((row) => row.badQuotes);
 	if (broken) {
 		throw badFile(`Line ${broken.line} has a stray quotation mark, so its end cannot be found.`);
 	}
-	const rows = all.filter(({ line }) => line > header.line);
+	const below = all.filter(({ line }) => line > header.line);
+	const rows = below.filter((row) => !isRule(row));
 	if (rows.length === 0) throw badFile("The file has column names but no rows below them.");
-	if (rows.length > MOST_ROWS) {
+	if (below.length > MOST_ROWS) {
 		throw badFile(`The file is over the limit of ${MOST_ROWS.toLocaleString("en-US")} rows.`);
 	}
 	return rows;

@@ -1,1 +1,9 @@
-export const screens = [];
+export const screens = [
+	{
+		name: "Import",
+		path: "import/:kind",
+		title: "Import",
+		ability: (can) => ["people.edit", "fleet.import", "scorecards.edit"].every(can),
+		load: () => import("./ImportScreen.js"),
+	},
+];

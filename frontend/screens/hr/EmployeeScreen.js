@@ -1,0 +1,121 @@
+import { useState } from "react";
+import { mayGrant } from "../../../rules/abilities.js";
+import { Avatar } from "../../components/Avatar.js";
+import { Button } from "../../components/Button.js";
+import { DetailRow } from "../../components/DetailRow.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { Column, Row } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { Notice } from "../../components/Notice.js";
+import { Panel } from "../../components/Panel.js";
+import { Section } from "../../components/Section.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { SyncMark } from "../../components/SyncMark.js";
+import { Txt } from "../../components/Txt.js";
+import { useConfirm } from "../../context/ConfirmContext.js";
+import { useNotify } from "../../context/NotifyContext.js";
+import { useRecord, useRecordsWhere, useViewer } from "../../store/hooks.js";
+import { fullDate } from "../../utils/dates.js";
+import { roleLabels } from "../../utils/words.js";
+import { LeavingSheet } from "../access/LeavingSheet.js";
+import { useOnlineAction } from "../access/useOnlineAction.js";
+import { statusLooks } from "./looks.js";
+import { MissingEmployee } from "./MissingEmployee.js";
+
+function RehireButton({ employee: { id, fullName } }) {
+	const confirm = useConfirm();
+	const notify = useNotify();
+	const { send, busy, error } = useOnlineAction();
+
+	async function rehire() {
+		const question = {
+			title: `Rehire ${fullName}?`,
+			text: "They can be scheduled again and keep their history. Access is granted separately.",
+			confirmLabel: "Rehire",
+		};
+		if (!(await confirm(question))) return;
+		if (await send({ method: "patch", path: `/employees/${id}`, body: { status: "active" } })) {
+			notify(`${fullName} was rehired`, { tone: "green" });
+		}
+	}
+
+	return (
+		<>
+			{Boolean(error) && <Notice tone="red" text={error} />}
+			<Button variant="outlined" icon="refresh" label="Rehire" busy={busy} onPress={rehire} />
+		</>
+	);
+}
+
+function AccessRow({ employee, navigation }) {
+	const [account] = useRecordsWhere("users", "employeeId", employee.id);
+	const title = account ? (account.active ? "Can sign in" : "Account disabled") : "No account";
+	return (
+		<ListRow
+			chevron
+			icon={account?.active ? "key-outline" : "lock-closed-outline"}
+			tone={account?.active ? "green" : "neutral"}
+			title={title}
+			caption={account?.email ?? "Invite them, so that they can answer roll call themselves"}
+			onPress={() => navigation.navigate("People")}
+		/>
+	);
+}
+
+export function EmployeeScreen({ route, navigation }) {
+	const { id } = route.params;
+	const employee = useRecord("employees", id);
+	const viewer = useViewer();
+	const [isLeaving, setIsLeaving] = useState(false);
+	if (!employee) return <MissingEmployee />;
+
+	const edit = () => navigation.navigate("EmployeeForm", { id });
+	const mayEnd = mayGrant(viewer.role, employee.role);
+	return (
+		<InnerPage footer={<Button icon="create-outline" label="Edit" onPress={edit} />}>
+			<Panel>
+				<Row gap="lg">
+					<Avatar name={employee.fullName} size={56} />
+					<Column grow gap="xs">
+						<Txt variant="heading" level={2}>
+							{employee.fullName}
+						</Txt>
+						<Row wrap>
+							<StatusChip tone="blue" label={roleLabels[employee.role]} />
+							<StatusChip {...statusLooks[employee.status]} />
+							<SyncMark row={employee} />
+						</Row>
+					</Column>
+				</Row>
+			</Panel>
+			<Section title="Details">
+				<DetailRow label="Phone" value={employee.phone} />
+				<DetailRow label="Email" value={employee.email} />
+				<DetailRow label="Transporter id" value={employee.transporterId} />
+				<DetailRow label="Hire date" value={employee.hireDate && fullDate(employee.hireDate)} />
+			</Section>
+			{Boolean(employee.notes) && (
+				<Section plain title="Notes">
+					<Panel>
+						<Txt selectable>{employee.notes}</Txt>
+					</Panel>
+				</Section>
+			)}
+			<Section title="Access">
+				<AccessRow employee={employee} navigation={navigation} />
+			</Section>
+			{mayEnd &&
+				(employee.status === "terminated" ? (
+					<RehireButton employee={employee} />
+				) : (
+					<Button
+						variant="destructive"
+						icon="person-remove-outline"
+						label="Terminate"
+						onPress={() => setIsLeaving(true)}
+					/>
+				))}
+			<LeavingSheet employeeId={id} open={isLeaving} onClose={() => setIsLeaving(false)} />
+		</InnerPage>
+	);
+}

@@ -1,0 +1,71 @@
+import { useCallback, useMemo, useState } from "react";
+import { sortNaturally } from "../../../rules/naturalOrder.js";
+import { FilterPills } from "../../components/FilterPills.js";
+import { ListRow } from "../../components/ListRow.js";
+import { RecordList } from "../../components/RecordList.js";
+import { SearchBox } from "../../components/SearchBox.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { useRecords } from "../../store/hooks.js";
+import { matchesQuery, roleLabels } from "../../utils/words.js";
+import { optionsOf, statusLooks } from "./looks.js";
+
+const FILTERS = {
+	current: ({ status }) => status !== "terminated",
+	drivers: ({ role, status }) => role === "driver" && status === "active",
+	onLeave: ({ status }) => status === "onLeave",
+	terminated: ({ status }) => status === "terminated",
+};
+
+export function EmployeesTab({ params, navigation }) {
+	const employees = useRecords("employees");
+	const [query, setQuery] = useState("");
+	const filter = Object.hasOwn(FILTERS, params.filter) ? params.filter : "current";
+	const sorted = useMemo(() => sortNaturally(employees, ({ fullName }) => fullName), [employees]);
+	const found = sorted.filter(({ fullName, phone, email, transporterId }) =>
+		matchesQuery(query, fullName, phone, email, transporterId),
+	);
+	const filters = [
+		{ value: "current", label: "Current" },
+		{ value: "drivers", label: "Active drivers" },
+		...optionsOf(statusLooks, ["onLeave", "terminated"]),
+	].map((option) => ({ ...option, count: found.filter(FILTERS[option.value]).length }));
+
+	const renderRow = useCallback(
+		(employee) => (
+			<ListRow
+				row={employee}
+				avatar={employee.fullName}
+				title={employee.fullName}
+				caption={[roleLabels[employee.role], employee.phone].filter(Boolean).join(" · ")}
+				trailing={<StatusChip {...statusLooks[employee.status]} />}
+				onPress={() => navigation.navigate("Employee", { id: employee.id })}
+			/>
+		),
+		[navigation],
+	);
+
+	return (
+		<RecordList
+			data={found.filter(FILTERS[filter])}
+			renderRow={renderRow}
+			header={
+				<>
+					<SearchBox label="Search employees" value={query} onChange={setQuery} />
+					<FilterPills
+						options={filters}
+						value={filter}
+						onChange={(chosen) => navigation.setParams({ filter: chosen })}
+					/>
+				</>
+			}
+			empty={{
+				icon: "people-outline",
+				title: query ? "No one matches" : "No one here",
+				text: query
+					? "Try another filter, or part of a name, phone, email or transporter id."
+					: "Choose another filter, add an employee or import your roster.",
+			}}
+			add={{ label: "Add employee", onPress: () => navigation.navigate("EmployeeForm") }}
+		/>
+	);
+}

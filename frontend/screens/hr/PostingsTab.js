@@ -1,0 +1,85 @@
+import { useCallback, useState } from "react";
+import { sortNaturally } from "../../../rules/naturalOrder.js";
+import { postingSchema } from "../../../rules/schemas/hiring.js";
+import { FormSheet } from "../../components/form/FormSheet.js";
+import { SwitchField } from "../../components/form/SwitchField.js";
+import { TextField } from "../../components/form/TextField.js";
+import { useStationForm } from "../../components/form/useStationForm.js";
+import { IconButton } from "../../components/IconButton.js";
+import { ListRow } from "../../components/ListRow.js";
+import { RecordList } from "../../components/RecordList.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { useClient, useRecords } from "../../store/hooks.js";
+import { postingLook } from "./looks.js";
+import { queueSave } from "./writes.js";
+
+export const openFirst = (postings) =>
+	sortNaturally(postings, ({ open, title }) => `${open ? 0 : 1} ${title}`);
+
+function PostingSheet({ posting, onClose }) {
+	const client = useClient();
+	const { title = "", description = "", open = true } = posting ?? {};
+	const form = useStationForm({
+		schema: postingSchema,
+		defaults: { title, description, open },
+		async onSubmit(values, changes) {
+			const name = `the posting ${values.title}`;
+			await queueSave(client, { kind: "postings", name, record: posting, values, changes });
+			onClose();
+		},
+	});
+	return (
+		<FormSheet
+			form={form}
+			title={posting ? "Edit posting" : "New posting"}
+			submitLabel="Save posting"
+			onClose={onClose}
+		>
+			<TextField form={form} name="title" label="Title" submits />
+			<TextField form={form} name="description" label="Description" optional multiline />
+			<SwitchField form={form} name="open" label="Open" caption="Turn off to close the posting." />
+		</FormSheet>
+	);
+}
+
+export function PostingsTab({ navigation }) {
+	const postings = useRecords("postings");
+	const [sheet, setSheet] = useState(null);
+	const renderRow = useCallback(
+		(posting) => (
+			<ListRow
+				row={posting}
+				icon="briefcase-outline"
+				tone={posting.open ? "blue" : "neutral"}
+				title={posting.title}
+				caption={posting.description}
+				trailing={<StatusChip {...postingLook(posting)} />}
+				onPress={() => setSheet({ posting })}
+				actions={
+					<IconButton
+						variant="quiet"
+						icon="people-outline"
+						label={`Applicants for ${posting.title}`}
+						onPress={() => navigation.setParams({ tab: "applications", postingId: posting.id })}
+					/>
+				}
+			/>
+		),
+		[navigation],
+	);
+	return (
+		<>
+			<RecordList
+				data={openFirst(postings)}
+				renderRow={renderRow}
+				empty={{
+					icon: "briefcase-outline",
+					title: "No postings yet",
+					text: "Add the job that you are hiring for, then track its applicants.",
+				}}
+				add={{ label: "Add posting", onPress: () => setSheet({}) }}
+			/>
+			{sheet && <PostingSheet {...sheet} onClose={() => setSheet(null)} />}
+		</>
+	);
+}

@@ -1,0 +1,22 @@
+import { Button } from "../../components/Button.js";
+import { IconTile } from "../../components/IconTile.js";
+import { Column, Row } from "../../components/Layout.js";
+import { Panel } from "../../components/Panel.js";
+import { Txt } from "../../components/Txt.js";
+
+export function ChosenFile({ steps: { file, busy, choose }, children }) {
+	return (
+		<Panel>
+			<Row gap="md">
+				<IconTile icon="document-text-outline" tone="blue" />
+				<Column grow>
+					<Txt variant="strong" numberOfLines={2}>
+						{file.name}
+					</Txt>
+				</Column>
+				<Button small variant="outlined" label="Change file" disabled={busy} onPress={choose} />
+			</Row>
+			{children}
+		</Panel>
+	);
+}
