@@ -45,6 +45,9 @@ export const figureText = (name, value) =>
 		? value.toLocaleString("en-US", { maximumFractionDigits: 10 }) + (metricNamed(name).unit ?? "")
 		: "—";
 
+export const describeFigure = ({ metric, value }) =>
+	`${metricNamed(metric).label}: ${figureText(metric, value)}`;
+
 export const needsCoaching = ({ tier }) => TIERS.indexOf(tier) > TIERS.indexOf("gold");
 
 // With no single metric to point at, the overall score is the thing to talk about.

@@ -1,5 +1,5 @@
 // Writes a coaching message from the figures alone, for a station that runs no language model.
-import { figureText, metricNamed } from "../../rules/scores.js";
+import { describeFigure } from "../../rules/scores.js";
 
 const ADVICE = new Map(
 	Object.entries({
@@ -12,9 +12,6 @@ const ADVICE = new Map(
 		speedingEvents: "Keep to the limit. If the route is running late, call us and we will help.",
 	}),
 );
-
-export const describeFigure = ({ metric, value }) =>
-	`${metricNamed(metric).label}: ${figureText(metric, value)}`;
 
 const pointOn = (weak) => `• ${describeFigure(weak)}. ${ADVICE.get(weak.metric) ?? ""}`.trim();
 

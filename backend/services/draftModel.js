@@ -2,9 +2,9 @@
 import { z } from "zod";
 import { MESSAGE_LENGTH } from "../../rules/schemas/chat.js";
 import { requiredText } from "../../rules/schemas/fields.js";
-import { describeFigure } from "./draftComposer.js";
+import { describeFigure } from "../../rules/scores.js";
 
-// Under the 15 seconds after which the app gives up on a request.
+// Short enough that the app, which has a limit of its own, still hears why.
 const PATIENCE_MS = 13_000;
 
 const INSTRUCTIONS = [

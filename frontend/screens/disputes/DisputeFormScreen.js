@@ -1,0 +1,125 @@
+import { useWatch } from "react-hook-form";
+import { toTimestamp } from "../../../rules/dates.js";
+import { daysLeftUntil, deadlineOf, DISPUTE_DAYS } from "../../../rules/disputes.js";
+import { id } from "../../../rules/schemas/fields.js";
+import { disputeSchema } from "../../../rules/schemas/scores.js";
+import { figureText, METRICS } from "../../../rules/scores.js";
+import { SelectField } from "../../components/form/SelectField.js";
+import { SubmitButton } from "../../components/form/SubmitButton.js";
+import { useStationForm } from "../../components/form/useStationForm.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { Panel } from "../../components/Panel.js";
+import { useNotify } from "../../context/NotifyContext.js";
+import { useClient, useOrganisation, useTable, useToday } from "../../store/hooks.js";
+import { useOlder } from "../../store/useOlder.js";
+import { creating } from "../../store/writes.js";
+import { useDriverOptions } from "../scorecards/useDriverOptions.js";
+import { useNameOf } from "../scorecards/useNameOf.js";
+import { newestWeekFirst, weekName } from "../scorecards/weeks.js";
+import { WithRecord } from "../scorecards/WithRecord.js";
+import { CaseFields } from "./CaseFields.js";
+import { timeLeft } from "./wording.js";
+
+const formSchema = disputeSchema.extend({ employeeId: id("Choose a driver") });
+
+function DisputeForm({ from, navigation }) {
+	const client = useClient();
+	const notify = useNotify();
+	const nameOf = useNameOf();
+	const today = useToday();
+	const { timeZone } = useOrganisation();
+	const scorecards = useTable("scorecards");
+	const daysLeftOn = (scorecard) => daysLeftUntil(deadlineOf(scorecard, timeZone), today);
+	const openWeeksOf = (driverId) =>
+		newestWeekFirst(
+			Object.values(scorecards).filter((each) => each.employeeId === driverId && daysLeftOn(each)),
+		);
+	const isOpenWeek = ({ employeeId, scorecardId }) =>
+		openWeeksOf(employeeId).some((each) => each.id === scorecardId);
+
+	const form = useStationForm({
+		schema: formSchema.refine(isOpenWeek, {
+			path: ["scorecardId"],
+			error: "Choose a week of this driver's that can still be disputed",
+		}),
+		defaults: {
+			employeeId: from?.employeeId ?? null,
+			scorecardId: from?.id ?? null,
+			metric: null,
+			reason: "",
+			note: "",
+		},
+		onSubmit({ employeeId, ...entered }) {
+			const scorecard = scorecards[entered.scorecardId];
+			const values = { id: client.newId(), ...entered };
+			const defaults = {
+				employeeId,
+				weekStart: scorecard.weekStart,
+				status: "open",
+				openedAt: toTimestamp(client.now()),
+				deadline: deadlineOf(scorecard, timeZone),
+			};
+			const label = `Open a dispute for ${nameOf(scorecard)}`;
+			client.write(creating({ label, kind: "disputes", path: "/disputes", values, defaults }));
+			notify("Dispute opened");
+			navigation.replace("Dispute", { id: values.id });
+		},
+	});
+	const [employeeId, scorecardId] = useWatch({
+		control: form.control,
+		name: ["employeeId", "scorecardId"],
+	});
+	// An old week that was imported late is beyond the snapshot, yet open to dispute.
+	useOlder("scorecards", "/scorecards", { employeeId }, { enabled: Boolean(employeeId) });
+
+	const weeks = openWeeksOf(employeeId);
+	const chosen = weeks.find((each) => each.id === scorecardId);
+
+	return (
+		<InnerPage footer={<SubmitButton form={form} label="Open dispute" />}>
+			<Panel>
+				<SelectField
+					form={form}
+					name="employeeId"
+					label="Driver"
+					options={useDriverOptions()}
+					emptyText="Import scorecards first."
+				/>
+				<SelectField
+					form={form}
+					name="scorecardId"
+					label="Week"
+					disabled={!employeeId}
+					hint={chosen && `${timeLeft(daysLeftOn(chosen))} to dispute`}
+					options={weeks.map((scorecard) => ({
+						value: scorecard.id,
+						label: weekName(scorecard.weekStart),
+						caption: timeLeft(daysLeftOn(scorecard)),
+					}))}
+					emptyText={`This driver has no scorecard published in the last ${DISPUTE_DAYS} days.`}
+				/>
+				<SelectField
+					form={form}
+					name="metric"
+					label="Metric"
+					options={METRICS.map(({ name, label }) => ({
+						value: name,
+						label,
+						caption: chosen && figureText(name, chosen[name]),
+					}))}
+				/>
+				<CaseFields form={form} />
+			</Panel>
+		</InnerPage>
+	);
+}
+
+export function DisputeFormScreen({ route, navigation }) {
+	const scorecardId = route.params?.scorecardId;
+	if (!scorecardId) return <DisputeForm navigation={navigation} />;
+	return (
+		<WithRecord kind="scorecards" id={scorecardId}>
+			{(scorecard) => <DisputeForm key={scorecardId} from={scorecard} navigation={navigation} />}
+		</WithRecord>
+	);
+}

@@ -1,0 +1,113 @@
+import { useState } from "react";
+import { standingOn, statusChoices } from "../../../rules/disputes.js";
+import { disputeSchema } from "../../../rules/schemas/scores.js";
+import { metricNamed } from "../../../rules/scores.js";
+import { Button } from "../../components/Button.js";
+import { DetailRow } from "../../components/DetailRow.js";
+import { FilterPills } from "../../components/FilterPills.js";
+import { FormSheet } from "../../components/form/FormSheet.js";
+import { useStationForm } from "../../components/form/useStationForm.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { Column, Row } from "../../components/Layout.js";
+import { Panel } from "../../components/Panel.js";
+import { Section } from "../../components/Section.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { SyncMark } from "../../components/SyncMark.js";
+import { Txt } from "../../components/Txt.js";
+import { useAbilities, useClient, useOrganisation, useToday } from "../../store/hooks.js";
+import { patching } from "../../store/writes.js";
+import { dateAndTime, fullDate } from "../../utils/dates.js";
+import { useNameOf } from "../scorecards/useNameOf.js";
+import { weekName } from "../scorecards/weeks.js";
+import { WithRecord } from "../scorecards/WithRecord.js";
+import { CaseFields } from "./CaseFields.js";
+import { disputeLooks, isCountingDown, timeLeft } from "./wording.js";
+
+const caseSchema = disputeSchema.pick({ reason: true, note: true });
+
+function CaseSheet({ dispute: { reason, note }, onSave, onClose }) {
+	const form = useStationForm({
+		schema: caseSchema,
+		defaults: { reason, note },
+		onSubmit(_values, changes) {
+			if (Object.keys(changes).length > 0) onSave(changes);
+			onClose();
+		},
+	});
+	return (
+		<FormSheet form={form} title="Edit dispute" submitLabel="Save" onClose={onClose}>
+			<CaseFields form={form} />
+		</FormSheet>
+	);
+}
+
+function DisputePage({ dispute, navigation }) {
+	const { id, scorecardId, reason, note } = dispute;
+	const client = useClient();
+	const mayEdit = useAbilities()("disputes.edit");
+	const fullName = useNameOf()(dispute);
+	const { timeZone } = useOrganisation();
+	const standing = standingOn(useToday(), dispute);
+	const [isEditing, setIsEditing] = useState(false);
+
+	function save(changes) {
+		const label = `Update ${fullName}'s dispute`;
+		client.write(patching({ label, kind: "disputes", path: "/disputes", id, changes }));
+	}
+
+	const edit = mayEdit && (
+		<Button small variant="outlined" label="Edit" onPress={() => setIsEditing(true)} />
+	);
+
+	return (
+		<InnerPage action={edit}>
+			<Panel>
+				<Row spread>
+					<Column grow gap="xxs">
+						<Txt variant="heading">{metricNamed(dispute.metric).label}</Txt>
+						{isCountingDown(standing) && <Txt tone="quiet">{timeLeft(standing.daysLeft)}</Txt>}
+					</Column>
+					<StatusChip {...disputeLooks[standing.status]} />
+				</Row>
+				<Txt selectable>{reason}</Txt>
+				{Boolean(note) && (
+					<Txt selectable tone="quiet">
+						{note}
+					</Txt>
+				)}
+				<SyncMark row={dispute} />
+			</Panel>
+			{mayEdit && (
+				<Section plain title="Status">
+					<FilterPills
+						wrap
+						label="Status"
+						options={statusChoices(standing).map((value) => ({ value, ...disputeLooks[value] }))}
+						value={standing.status}
+						onChange={(status) => status !== standing.status && save({ status })}
+					/>
+				</Section>
+			)}
+			<Section title="Details">
+				<DetailRow label="Driver" value={fullName} />
+				<DetailRow label="Week" value={weekName(dispute.weekStart)} />
+				<DetailRow label="Opened" value={dateAndTime(dispute.openedAt, timeZone)} />
+				<DetailRow label="Deadline" value={fullDate(dispute.deadline)} />
+			</Section>
+			<Button
+				variant="outlined"
+				label="Open the scorecard"
+				onPress={() => navigation.navigate("Scorecard", { id: scorecardId })}
+			/>
+			{isEditing && (
+				<CaseSheet dispute={dispute} onSave={save} onClose={() => setIsEditing(false)} />
+			)}
+		</InnerPage>
+	);
+}
+
+export const DisputeScreen = ({ route, navigation }) => (
+	<WithRecord kind="disputes" id={route.params.id}>
+		{(dispute) => <DisputePage dispute={dispute} navigation={navigation} />}
+	</WithRecord>
+);

@@ -1,0 +1,46 @@
+import { compareText } from "../../../rules/naturalOrder.js";
+import { ListRow } from "../../components/ListRow.js";
+import { RecordList } from "../../components/RecordList.js";
+import { Txt } from "../../components/Txt.js";
+import { useClient, useOrganisation, useRecords, useTable, useToday } from "../../store/hooks.js";
+import { dateAndTime } from "../../utils/dates.js";
+import { useNameOf } from "../scorecards/useNameOf.js";
+import { useOlderOnRequest } from "../scorecards/useOlderOnRequest.js";
+
+export function SentList() {
+	const client = useClient();
+	const nameOf = useNameOf();
+	const today = useToday();
+	const { timeZone } = useOrganisation();
+	const users = useTable("users");
+	const sent = [...useRecords("outreach")].sort((a, b) => compareText(b.sentAt, a.sentAt));
+	const older = useOlderOnRequest("outreach", "/outreach");
+
+	function renderRow(outreach) {
+		const sender = users[outreach.sentBy];
+		const when = dateAndTime(outreach.sentAt, timeZone, today);
+		return (
+			<ListRow
+				title={nameOf(outreach)}
+				caption={`${when} · from ${sender ? nameOf(sender) : "Deleted user"}`}
+				row={outreach}
+			>
+				<Txt selectable>{outreach.sentText || "The text was erased on request."}</Txt>
+			</ListRow>
+		);
+	}
+
+	return (
+		<RecordList
+			data={sent}
+			renderRow={renderRow}
+			onRefresh={client.refresh}
+			{...older}
+			empty={{
+				icon: "megaphone-outline",
+				title: "Nothing sent lately",
+				text: "Draft a message for a driver below Gold, and it is logged here.",
+			}}
+		/>
+	);
+}
