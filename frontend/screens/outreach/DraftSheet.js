@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
 import { toTimestamp } from "../../../rules/dates.js";
 import { outreachSchema } from "../../../rules/schemas/scores.js";
 import { weakMetricsOf } from "../../../rules/scores.js";
@@ -77,9 +76,7 @@ export function DraftSheet({ scorecard, fullName, onClose }) {
 	return (
 		<FormSheet form={form} title={`Message ${fullName}`} submitLabel="Send" onClose={onClose}>
 			<Notice {...NOTICES[draft.source]} />
-			<TextField form={form} name="sentText" label="Message" multiline style={styles.editor} />
+			<TextField form={form} name="sentText" label="Message" multiline rows={11} />
 		</FormSheet>
 	);
 }
-
-const styles = StyleSheet.create({ editor: { minHeight: 260 } });
