@@ -1,5 +1,6 @@
-import { useContext, useEffect, useId } from "react";
+import { useContext } from "react";
 import { QuestionContext } from "../context/ConfirmContext.js";
+import { useIsTopOutlet } from "../context/outlets.js";
 import { Button } from "./Button.js";
 import { SheetFrame } from "./SheetFrame.js";
 import { Txt } from "./Txt.js";
@@ -7,10 +8,9 @@ import { Txt } from "./Txt.js";
 // iOS shows a second modal only from inside the first, so the root and every open sheet
 // hold an outlet, and the newest one asks the question.
 export function ConfirmOutlet() {
-	const id = useId();
-	const { question, topOutlet, addOutlet } = useContext(QuestionContext);
-	useEffect(() => addOutlet(id), [addOutlet, id]);
-	if (!question || topOutlet !== id) return null;
+	const { question, ...outlets } = useContext(QuestionContext);
+	const isTop = useIsTopOutlet(outlets);
+	if (!question || !isTop) return null;
 
 	const {
 		title,

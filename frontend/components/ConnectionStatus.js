@@ -1,11 +1,14 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { ActivityIndicator, View } from "react-native";
 import { useClient, useConnection } from "../store/hooks.js";
-import { radius, space, themedStyles, usePalette } from "../theme/index.js";
+import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../theme/index.js";
 import { plural } from "../utils/words.js";
+import { Icon } from "./Icon.js";
 import { Column, Row } from "./Layout.js";
 import { Notice } from "./Notice.js";
+import { Touchable } from "./Touchable.js";
 import { Txt } from "./Txt.js";
+import { useUnloadWarning } from "./useUnloadWarning.js";
 
 const UNSENT_SCREEN = "UnsentChanges";
 
@@ -17,16 +20,37 @@ export function SyncSpinner() {
 
 export function StatusLine({ caption }) {
 	const styles = useStyles();
+	const navigation = useNavigation();
 	const { live, syncing, waiting } = useConnection();
 	const state = live ? "Live" : syncing ? "Connecting" : "Offline";
 	return (
-		<Row gap="xs">
+		<Row gap="xs" style={[styles.line, waiting > 0 && styles.lineWithLink]}>
 			<View style={[styles.dot, live && styles.live]} />
 			<Txt variant="caption" numberOfLines={1} style={styles.words}>
 				{[state, waiting > 0 && `${waiting} waiting`, caption].filter(Boolean).join(" · ")}
 			</Txt>
 			<SyncSpinner />
+			{waiting > 0 && (
+				<Touchable
+					label="See unsent changes"
+					onPress={() => navigation.navigate(UNSENT_SCREEN)}
+					style={styles.overLine}
+				>
+					<Icon name="chevron-forward" tone="blue" size={14} />
+				</Touchable>
+			)}
 		</Row>
+	);
+}
+
+function UnsavedWarning({ count }) {
+	useUnloadWarning(true);
+	return (
+		<Notice
+			tone="red"
+			title="Keep the app open"
+			text={`This device's storage is full. ${plural(count, "unsent change")} will be lost if the app closes before it has a connection.`}
+		/>
 	);
 }
 
@@ -35,12 +59,13 @@ export function ConnectionNotices() {
 	const client = useClient();
 	const navigation = useNavigation();
 	const route = useRoute();
-	const { slow, error, refused } = useConnection();
+	const { slow, error, refused, unsaved } = useConnection();
 	const showsRefused = refused > 0 && route.name !== UNSENT_SCREEN;
-	if (!slow && !error && !showsRefused) return null;
+	if (!slow && !error && !showsRefused && unsaved === 0) return null;
 
 	return (
 		<Column gap="sm" style={styles.notices}>
+			{unsaved > 0 && <UnsavedWarning count={unsaved} />}
 			{Boolean(slow || error) && (
 				<Notice
 					tone="amber"
@@ -69,6 +94,19 @@ const useStyles = themedStyles((colors) => ({
 		backgroundColor: colors.tones.amber.ink,
 	},
 	live: { backgroundColor: colors.tones.green.ink },
+	line: { alignSelf: "flex-start", maxWidth: "100%" },
+	lineWithLink: { paddingRight: space.xl },
+	// A full touch target that leaves the header's height alone.
+	overLine: {
+		position: "absolute",
+		left: -space.xs,
+		right: 0,
+		height: TOUCH_TARGET,
+		alignItems: "flex-end",
+		justifyContent: "center",
+		paddingRight: space.xs,
+		borderRadius: radius.tile,
+	},
 	words: { flexShrink: 1 },
 	notices: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 }));

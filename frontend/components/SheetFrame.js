@@ -13,6 +13,7 @@ import { radius, space, themedStyles, useIsWide } from "../theme/index.js";
 import { isWeb, scrollerProps } from "../utils/platform.js";
 import { IconButton } from "./IconButton.js";
 import { Column, Row } from "./Layout.js";
+import { ToastOutlet } from "./ToastOutlet.js";
 import { Txt } from "./Txt.js";
 
 export function SheetFrame({ title, caption, onClose, scroll = true, footer, overlay, children }) {
@@ -75,6 +76,7 @@ export function SheetFrame({ title, caption, onClose, scroll = true, footer, ove
 					style={StyleSheet.absoluteFill}
 				/>
 			</KeyboardAvoidingView>
+			<ToastOutlet />
 			{overlay}
 		</Modal>
 	);

@@ -1,11 +1,12 @@
 import { createContext, useCallback, useContext, useMemo, useState } from "react";
+import { useOutlets } from "./outlets.js";
 
 const AskContext = createContext(null);
 export const QuestionContext = createContext(null);
 
 export function ConfirmProvider({ children }) {
 	const [questions, setQuestions] = useState([]);
-	const [outlets, setOutlets] = useState([]);
+	const outlets = useOutlets();
 
 	const confirm = useCallback(
 		(wording) =>
@@ -22,15 +23,7 @@ export function ConfirmProvider({ children }) {
 		[],
 	);
 
-	const addOutlet = useCallback((id) => {
-		setOutlets((ids) => [...ids, id]);
-		return () => setOutlets((ids) => ids.filter((other) => other !== id));
-	}, []);
-
-	const value = useMemo(
-		() => ({ question: questions[0], topOutlet: outlets.at(-1), addOutlet }),
-		[questions, outlets, addOutlet],
-	);
+	const value = useMemo(() => ({ question: questions[0], ...outlets }), [questions, outlets]);
 
 	return (
 		<AskContext value={confirm}>

@@ -1,5 +1,6 @@
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmOutlet } from "../components/ConfirmOutlet.js";
+import { ToastOutlet } from "../components/ToastOutlet.js";
 import { AppearanceProvider } from "./AppearanceContext.js";
 import { ConfirmProvider } from "./ConfirmContext.js";
 import { NotifyProvider } from "./NotifyContext.js";
@@ -8,10 +9,13 @@ export function KitProviders({ initialMetrics, children }) {
 	return (
 		<SafeAreaProvider initialMetrics={initialMetrics}>
 			<AppearanceProvider>
-				<ConfirmProvider>
-					<ConfirmOutlet />
-					<NotifyProvider>{children}</NotifyProvider>
-				</ConfirmProvider>
+				<NotifyProvider>
+					<ConfirmProvider>
+						<ConfirmOutlet />
+						{children}
+						<ToastOutlet />
+					</ConfirmProvider>
+				</NotifyProvider>
 			</AppearanceProvider>
 		</SafeAreaProvider>
 	);

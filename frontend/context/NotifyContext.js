@@ -1,46 +1,59 @@
-import { createContext, useCallback, useContext, useRef } from "react";
+import { createContext, useContext, useMemo, useState } from "react";
 import { AccessibilityInfo } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toasts from "react-native-toast-notifications";
-import { ToastBody } from "../components/ToastBody.js";
-import { space } from "../theme/index.js";
+import { useOutlets } from "./outlets.js";
 
 const GLANCE_MS = 3500;
 const READ_AND_ACT_MS = 7000;
 
 const NotifyContext = createContext(null);
+export const ToastsContext = createContext(null);
 
-const renderToast = ({ message, data, onHide }) => (
-	<ToastBody message={message} {...data} onHide={onHide} />
-);
+// Toasts outlive the outlet that shows them: one raised as a sheet closes moves to the page.
+function createToasts() {
+	const live = new Set();
+	let display = null;
+	let lastRoutine = null;
+
+	function show(toast) {
+		const { message, data, endsAt } = toast;
+		const duration = endsAt - Date.now();
+		const onClose = () => live.delete(toast);
+		if (duration <= 0) onClose();
+		else toast.id = display?.show(message, { data, duration, onClose });
+	}
+
+	function notify(message, { tone = "green", action } = {}) {
+		const isRoutine = tone !== "red";
+		const endsAt = Date.now() + (action || !isRoutine ? READ_AND_ACT_MS : GLANCE_MS);
+		const toast = { message, data: { tone, action }, endsAt };
+		if (isRoutine) {
+			// A run of quick edits replaces its own toast instead of covering the screen.
+			if (live.delete(lastRoutine)) display?.hide(lastRoutine.id);
+			lastRoutine = toast;
+		}
+		live.add(toast);
+		show(toast);
+		AccessibilityInfo.announceForAccessibility(message);
+	}
+
+	function showIn(container) {
+		display = container;
+		live.forEach(show);
+		return () => {
+			if (display === container) display = null;
+		};
+	}
+
+	return { notify, showIn };
+}
 
 export function NotifyProvider({ children }) {
-	const toasts = useRef(null);
-	const lastRoutine = useRef(null);
-	const insets = useSafeAreaInsets();
-
-	const notify = useCallback((message, { tone = "green", action } = {}) => {
-		const isRoutine = tone !== "red";
-		// A run of quick edits replaces its own toast instead of covering the screen.
-		if (isRoutine) toasts.current?.hide(lastRoutine.current);
-		const id = toasts.current?.show(message, {
-			data: { tone, action },
-			duration: action || !isRoutine ? READ_AND_ACT_MS : GLANCE_MS,
-		});
-		if (isRoutine) lastRoutine.current = id;
-		AccessibilityInfo.announceForAccessibility(message);
-	}, []);
-
+	const [{ notify, showIn }] = useState(createToasts);
+	const outlets = useOutlets();
+	const toasts = useMemo(() => ({ showIn, ...outlets }), [showIn, outlets]);
 	return (
 		<NotifyContext value={notify}>
-			{children}
-			<Toasts
-				ref={toasts}
-				placement="top"
-				offsetTop={insets.top + space.sm}
-				animationDuration={150}
-				renderToast={renderToast}
-			/>
+			<ToastsContext value={toasts}>{children}</ToastsContext>
 		</NotifyContext>
 	);
 }

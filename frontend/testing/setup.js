@@ -13,11 +13,20 @@ jest.mock(
 jest.mock("expo-crypto", () => ({
 	randomUUID: () => require("node:crypto").randomUUID(),
 }));
+jest.mock("expo-notifications", () => require("./phoneNotifications.js"));
 jest.mock("expo-secure-store", () => {
 	const secrets = new Map();
 	return {
 		getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
 		setItemAsync: jest.fn(async (key, text) => void secrets.set(key, text)),
 		deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
+	};
+});
+// Each persisted reducer starts a 5 s timer that it never clears, which would outlive a Jest worker.
+jest.mock("redux-persist", () => {
+	const actual = jest.requireActual("redux-persist");
+	return {
+		...actual,
+		persistReducer: (config, reducer) => actual.persistReducer({ ...config, timeout: 0 }, reducer),
 	};
 });

@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { usePreventRemove, useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 import { useForm } from "react-hook-form";
 import { useConfirm } from "../../context/ConfirmContext.js";
-import { isWeb } from "../../utils/platform.js";
+import { useUnloadWarning } from "../useUnloadWarning.js";
 
 const DISCARD_QUESTION = {
 	title: "Discard your changes?",
@@ -34,15 +34,6 @@ function showRefusal(form, error, shownFields) {
 	if (placed.length === 0 || placed.length < refused.length) {
 		form.setError("root.refusal", { message: error.message });
 	}
-}
-
-function useUnloadWarning(active) {
-	useEffect(() => {
-		if (!isWeb || !active) return undefined;
-		const warn = (event) => event.preventDefault();
-		window.addEventListener("beforeunload", warn);
-		return () => window.removeEventListener("beforeunload", warn);
-	}, [active]);
 }
 
 export function useStationForm({ schema, defaults, onSubmit, guard = true }) {

@@ -1,17 +1,20 @@
-import { ErrorState } from "../../components/ErrorState.js";
-import { Placeholder } from "../../components/Placeholder.js";
+import { ListRow } from "../../components/ListRow.js";
+import { Section } from "../../components/Section.js";
 import { TopPage } from "../../components/TopPage.js";
+import { WhenLoaded } from "../../components/WhenLoaded.js";
 import {
-	useClient,
-	useConnection,
 	useNow,
 	useOrganisation,
 	useRecordsWhere,
 	useToday,
 	useViewer,
 } from "../../store/hooks.js";
+import { plural } from "../../utils/words.js";
+import { useUnreadCount } from "../chat/useUnread.js";
+import { LatestScore } from "../scorecards/LatestScore.js";
 import { AnswerCard } from "./AnswerCard.js";
 import { homeDays } from "./homeDays.js";
+import { ReminderOffer } from "./ReminderControls.js";
 
 function OwnDays() {
 	const shifts = useRecordsWhere("scheduleEntries", "employeeId", useViewer()?.employeeId);
@@ -20,13 +23,30 @@ function OwnDays() {
 	return days.map((date) => <AnswerCard key={date} date={date} />);
 }
 
-export function HomeScreen() {
-	const client = useClient();
-	const { loaded, error } = useConnection();
-	const notLoaded = error ? <ErrorState onRetry={client.refresh} /> : <Placeholder />;
+function UnreadChat({ onPress }) {
+	const unread = useUnreadCount();
+	return (
+		<Section title="Chat">
+			<ListRow
+				chevron
+				icon="chatbubbles"
+				tone={unread > 0 ? "blue" : "neutral"}
+				title={unread > 0 ? plural(unread, "unread message") : "No unread messages"}
+				onPress={onPress}
+			/>
+		</Section>
+	);
+}
+
+export function HomeScreen({ navigation }) {
 	return (
 		<TopPage title="Home" caption={useOrganisation().name} width="narrow">
-			{loaded ? <OwnDays /> : notLoaded}
+			<WhenLoaded>
+				<OwnDays />
+				<ReminderOffer />
+				<LatestScore />
+				<UnreadChat onPress={() => navigation.navigate("Chat")} />
+			</WhenLoaded>
 		</TopPage>
 	);
 }

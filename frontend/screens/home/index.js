@@ -1,3 +1,5 @@
+import { isWeb } from "../../utils/platform.js";
+
 export const screens = [
 	{
 		name: "Home",
@@ -8,3 +10,6 @@ export const screens = [
 		menu: { label: "Home", icon: "home", group: "Operations", order: 10, tab: true },
 	},
 ];
+
+// Reminders, which a closed browser tab could not give.
+export const loadBackground = isWeb ? undefined : () => import("./Background.js");

@@ -1,1 +1,8 @@
-export const screens = [];
+export const screens = [
+	{
+		name: "UnsentChanges",
+		path: "unsent",
+		title: "Unsent changes",
+		load: () => import("./UnsentChangesScreen.js"),
+	},
+];

@@ -1,0 +1,28 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { useState } from "react";
+import { Modal } from "react-native";
+import { useNotify } from "../context/NotifyContext.js";
+import { renderPart } from "../testing/renderScreen.js";
+import { stationClient } from "../testing/stationClient.js";
+import { Button } from "./Button.js";
+import { Sheet } from "./Sheet.js";
+
+function SheetThatNotifies() {
+	const notify = useNotify();
+	const [visible, setVisible] = useState(true);
+	return (
+		<Sheet title="Vans" visible={visible} onClose={() => setVisible(false)}>
+			<Button label="Give" onPress={() => notify("V1 is taken", { tone: "red" })} />
+		</Sheet>
+	);
+}
+
+test("a toast shows above an open sheet, and stays when the sheet closes", async () => {
+	await renderPart(<SheetThatNotifies />, { client: await stationClient() });
+	fireEvent.press(screen.getByRole("button", { name: "Give" }));
+	expect(await within(screen.UNSAFE_getByType(Modal)).findByText("V1 is taken")).toBeOnTheScreen();
+
+	fireEvent.press(screen.getByRole("button", { name: "Close" }));
+	expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+	expect(await screen.findByText("V1 is taken")).toBeOnTheScreen();
+});

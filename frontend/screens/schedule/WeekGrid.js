@@ -1,0 +1,148 @@
+import { memo, useCallback } from "react";
+import { FlatList, View } from "react-native";
+import { shallowEqual, useSelector } from "react-redux";
+import { Txt } from "../../components/Txt.js";
+import { usePullToRefresh } from "../../components/usePullToRefresh.js";
+import { useToday } from "../../store/hooks.js";
+import { radius, space, themedStyles, useIsWide } from "../../theme/index.js";
+import { longDate, weekday } from "../../utils/dates.js";
+import { scrollerProps } from "../../utils/platform.js";
+import { plural, roleLabels } from "../../utils/words.js";
+import { ShiftCell } from "./ShiftCell.js";
+import { EMPTY_WEEK, selectWeek } from "./weekTable.js";
+
+const STANDINGS = { onLeave: "On leave", terminated: "Has left" };
+
+const idOf = ({ id }) => id;
+
+const DayHeading = memo(function DayHeading({ day: { date, known }, total, isToday, isWide }) {
+	const styles = useStyles();
+	const count = known ? plural(total, "shift") : "not loaded";
+	const dayOfMonth = Number(date.slice(8));
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={`${longDate(date)}${isToday ? ", today" : ""}: ${count}`}
+			style={[styles.heading, isToday && styles.today]}
+		>
+			<Txt variant="small" tone={isToday ? "onFill" : "text"} center maxFontSizeMultiplier={1.2}>
+				{`${weekday(date)}${isWide ? " " : "\n"}${dayOfMonth}`}
+			</Txt>
+			<Txt variant="caption" tone={isToday ? "onFill" : "quiet"} maxFontSizeMultiplier={1.2}>
+				{isWide ? count : known ? `(${total})` : "…"}
+			</Txt>
+		</View>
+	);
+});
+
+function Headings({ days, isWide }) {
+	const styles = useStyles();
+	const today = useToday();
+	const totals = useSelector((state) => selectWeek(state, days[0].date).totals, shallowEqual);
+	return (
+		<View style={[styles.row, isWide && styles.rowWide]}>
+			{isWide && (
+				<Txt variant="label" style={styles.nameWide}>
+					Driver
+				</Txt>
+			)}
+			<View style={[styles.cells, isWide && styles.cellsWide]}>
+				{days.map((day, index) => (
+					<DayHeading
+						key={index}
+						{...{ day, isWide }}
+						total={totals[index]}
+						isToday={day.date === today}
+					/>
+				))}
+			</View>
+		</View>
+	);
+}
+
+// A row watches its own seven shifts, so an edit renders one row and not the list.
+const PersonRow = memo(function PersonRow({ person, days, types, isWide, onPress }) {
+	const styles = useStyles();
+	const shifts = useSelector(
+		(state) => selectWeek(state, days[0].date).byEmployee.get(person.id) ?? EMPTY_WEEK,
+		shallowEqual,
+	);
+	const standing = STANDINGS[person.status];
+	const role = person.role !== "driver" && roleLabels[person.role];
+	const count = plural(shifts.filter(Boolean).length, "shift");
+	return (
+		<View style={[styles.row, isWide && styles.rowWide]}>
+			<View style={isWide ? styles.nameWide : styles.name}>
+				<Txt variant="strong" numberOfLines={1} style={styles.fullName}>
+					{person.fullName}
+				</Txt>
+				<Txt variant="caption" tone={standing ? "amber" : "quiet"} numberOfLines={1}>
+					{[standing, role, count].filter(Boolean).join(" · ")}
+				</Txt>
+			</View>
+			<View style={[styles.cells, isWide && styles.cellsWide]}>
+				{shifts.map((shift, index) => (
+					<ShiftCell
+						key={index}
+						{...{ person, shift, isWide, onPress }}
+						day={days[index]}
+						type={shift && types.find(({ id }) => id === shift.shiftTypeId)}
+					/>
+				))}
+			</View>
+		</View>
+	);
+});
+
+export const WeekGrid = memo(function WeekGrid({ people, days, types, onPress }) {
+	const styles = useStyles();
+	const isWide = useIsWide();
+	const refreshControl = usePullToRefresh();
+	const renderItem = useCallback(
+		({ item }) => <PersonRow person={item} {...{ days, types, isWide, onPress }} />,
+		[days, types, isWide, onPress],
+	);
+	return (
+		<View style={[styles.grid, isWide && styles.gridWide]}>
+			<Headings days={days} isWide={isWide} />
+			<FlatList
+				{...scrollerProps}
+				data={people}
+				keyExtractor={idOf}
+				renderItem={renderItem}
+				initialNumToRender={isWide ? 14 : 8}
+				maxToRenderPerBatch={4}
+				windowSize={3}
+				refreshControl={refreshControl}
+			/>
+		</View>
+	);
+});
+
+const useStyles = themedStyles((colors) => ({
+	grid: { flex: 1, borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+	gridWide: {
+		marginHorizontal: space.lg,
+		marginBottom: space.lg,
+		borderWidth: 1,
+		borderRadius: radius.card,
+		overflow: "hidden",
+	},
+	// On a phone the name sits above its week, which leaves each day a full touch target.
+	row: {
+		gap: space.xxs,
+		paddingHorizontal: space.md,
+		paddingVertical: space.xs,
+		borderBottomWidth: 1,
+		borderColor: colors.hairline,
+	},
+	rowWide: { flexDirection: "row", alignItems: "center", paddingLeft: space.lg },
+	name: { flexDirection: "row", alignItems: "baseline", gap: space.sm, paddingLeft: space.xs },
+	nameWide: { width: "20%" },
+	fullName: { flexShrink: 1 },
+	cells: { flexDirection: "row", gap: space.xxs },
+	cellsWide: { flex: 1, gap: space.xs },
+	heading: { flex: 1, alignItems: "center", paddingVertical: space.xxs, borderRadius: radius.tile },
+	today: { backgroundColor: colors.fill },
+}));

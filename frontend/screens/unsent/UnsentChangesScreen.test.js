@@ -1,0 +1,52 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { RequestError } from "../../services/http.js";
+import { renderScreen, settle } from "../../testing/renderScreen.js";
+import { stationClient } from "../../testing/stationClient.js";
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const write = (client) =>
+	act(async () =>
+		client.write({ label: "Confirm Friday", request: { method: "put", path: "/x" } }),
+	);
+
+async function openHome(answer) {
+	const client = await stationClient({ role: "driver", answer });
+	await renderScreen("Home", { client });
+	return client;
+}
+
+test("the status line leads to a waiting change, which is discarded only after a question", async () => {
+	const client = await openHome();
+	await write(client);
+	await press("See unsent changes");
+	await press("Discard: Confirm Friday");
+	await press("Keep it");
+	await settle();
+	expect(screen.getByText("Waiting to send")).toBeOnTheScreen();
+
+	await press("Discard: Confirm Friday");
+	fireEvent.press((await screen.findAllByRole("button", { name: "Discard" })).at(0));
+	expect(await screen.findByText("Nothing is waiting")).toBeOnTheScreen();
+});
+
+test("the notice leads to a refused change, with its reason and another try", async () => {
+	const answer = jest.fn(async () => ({}));
+	answer.mockRejectedValueOnce(new RequestError({ status: 409, message: "V1 is taken." }));
+	await write(await openHome(answer));
+	await press("Review");
+	expect(await screen.findByText("Not saved. V1 is taken.")).toBeOnTheScreen();
+	await press("Try again: Confirm Friday");
+	expect(await screen.findByText("Nothing is waiting")).toBeOnTheScreen();
+	expect(answer).toHaveBeenCalledTimes(2);
+});
+
+test("a change that storage has no room for raises a warning until it fits", async () => {
+	const client = await openHome();
+	const { storage, wake } = client.device;
+	const full = jest.spyOn(storage, "setItem").mockRejectedValue(new Error("No space"));
+	await write(client);
+	expect(await screen.findByText("Keep the app open")).toBeOnTheScreen();
+	full.mockRestore();
+	await act(async () => wake());
+	expect(screen.queryByText("Keep the app open")).toBeNull();
+});
