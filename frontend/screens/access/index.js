@@ -1,1 +1,33 @@
-export const screens = [];
+const ability = "access.manage";
+
+export const screens = [
+	{
+		name: "People",
+		path: "people",
+		title: "People and access",
+		ability,
+		load: () => import("./PeopleScreen.js"),
+		menu: { label: "People and access", icon: "key", group: "People", order: 82 },
+	},
+	{
+		name: "PersonAccess",
+		path: "people/:id",
+		title: "Access",
+		ability,
+		load: () => import("./PersonAccessScreen.js"),
+	},
+	{
+		name: "InviteStaff",
+		path: "invite-staff",
+		title: "Invite staff",
+		ability,
+		load: () => import("./InviteStaffScreen.js"),
+	},
+	{
+		name: "AccessLog",
+		path: "access-log",
+		title: "Access log",
+		ability,
+		load: () => import("./AccessLogScreen.js"),
+	},
+];

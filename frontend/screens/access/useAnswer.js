@@ -13,7 +13,7 @@ export function useAnswer(path) {
 		let isCurrent = true;
 		client.request({ path }).then(
 			(answer) => isCurrent && setOutcome({ answer }),
-			({ message }) => isCurrent && setOutcome(({ answer }) => ({ answer, error: message })),
+			(error) => isCurrent && setOutcome(({ answer }) => ({ answer, error })),
 		);
 		return () => {
 			isCurrent = false;

@@ -5,7 +5,7 @@ const NEEDS_CONNECTION = "This needs a connection, and the server cannot be reac
 
 // Access changes never wait in the outbox: whoever makes one must know that it has happened.
 // `send(request)` gives the answer, or null with `error` set.
-export function useOnlineAction() {
+export function useOnlineAction(onError) {
 	const client = useClient();
 	const isSending = useRef(false);
 	const [state, setState] = useState({ busy: false, error: null });
@@ -19,7 +19,9 @@ export function useOnlineAction() {
 			setState({ busy: false, error: null });
 			return answer;
 		} catch ({ status, message }) {
-			setState({ busy: false, error: status === 0 ? NEEDS_CONNECTION : message });
+			const error = status === 0 ? NEEDS_CONNECTION : message;
+			setState({ busy: false, error });
+			onError?.(error);
 			return null;
 		} finally {
 			isSending.current = false;

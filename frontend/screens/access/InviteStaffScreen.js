@@ -1,0 +1,116 @@
+import { useState } from "react";
+import { INVITE_DAYS, mayManage } from "../../../rules/access.js";
+import { Button } from "../../components/Button.js";
+import { IconButton } from "../../components/IconButton.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { ListRow } from "../../components/ListRow.js";
+import { Notice } from "../../components/Notice.js";
+import { RecordList } from "../../components/RecordList.js";
+import { Section } from "../../components/Section.js";
+import { Txt } from "../../components/Txt.js";
+import { useViewer } from "../../store/hooks.js";
+import { roleLabels } from "../../utils/words.js";
+import { InviteEveryonePanel } from "./InviteEveryonePanel.js";
+import { InviteForm } from "./InviteForm.js";
+import { useAccessActions } from "./useAccessActions.js";
+import { useAccessRoster } from "./useAccessRoster.js";
+import { useStationTime } from "./useStationTime.js";
+
+function PendingInvite({ person, act }) {
+	const { role } = useViewer();
+	const stationTime = useStationTime();
+	const { employee, invite, state } = person;
+	const isExpired = state === "expired";
+	const actions = (
+		<>
+			<IconButton
+				icon="refresh"
+				variant="quiet"
+				label={`New code for ${employee.fullName}`}
+				onPress={() => act("newCode", person)}
+			/>
+			<Button
+				small
+				variant="quiet"
+				label="Revoke"
+				aria-label={`Revoke ${employee.fullName}'s invite`}
+				onPress={() => act("revoke", person)}
+			/>
+		</>
+	);
+	return (
+		<ListRow
+			title={employee.fullName}
+			caption={invite.email}
+			actions={mayManage(role, person) && actions}
+		>
+			<Txt variant="caption" tone={isExpired ? "amber" : "quiet"}>
+				{roleLabels[invite.role]} · {isExpired ? "Expired" : "Until"}{" "}
+				{stationTime(invite.expiresAt)}
+			</Txt>
+		</ListRow>
+	);
+}
+
+export function InviteStaffScreen({ navigation, route }) {
+	const roster = useAccessRoster();
+	const { act, showInvite, codeSheet } = useAccessActions();
+	// The form starts afresh after each invite, keeping the role.
+	const [latest, setLatest] = useState(null);
+	const pending = roster.filter(({ state }) => state === "invited" || state === "expired");
+	const isWelcome = Boolean(route.params?.welcome);
+
+	const header = (
+		<>
+			{isWelcome && (
+				<Notice
+					tone="green"
+					title="Your organisation is ready"
+					text="Invite your team now or later. The Dashboard leads you through people, vans and the schedule."
+				/>
+			)}
+			<Section title="One person" plain>
+				<InviteForm
+					key={latest?.id}
+					role={latest?.role}
+					onIssued={(invite) => {
+						setLatest(invite);
+						showInvite(invite);
+					}}
+				/>
+			</Section>
+			<InviteEveryonePanel
+				roster={roster}
+				onImport={() => navigation.navigate("Import", { kind: "employees" })}
+			/>
+			<Section title={`Pending invites (${pending.length})`} plain />
+		</>
+	);
+
+	return (
+		<InnerPage
+			scroll={false}
+			footer={
+				isWelcome && (
+					<Button
+						variant="outlined"
+						label="Go to Dashboard"
+						onPress={() => navigation.navigate("Dashboard")}
+					/>
+				)
+			}
+		>
+			<RecordList
+				data={pending}
+				renderRow={(person) => <PendingInvite person={person} act={act} />}
+				header={header}
+				empty={{
+					icon: "mail-open-outline",
+					title: "No pending invites",
+					text: `An invite waits here until it is used. Its code works for ${INVITE_DAYS} days.`,
+				}}
+			/>
+			{codeSheet}
+		</InnerPage>
+	);
+}

@@ -1,0 +1,147 @@
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { ROLES } from "../../../rules/abilities.js";
+import { Button } from "../../components/Button.js";
+import { FilterPills } from "../../components/FilterPills.js";
+import { IconButton } from "../../components/IconButton.js";
+import { Row } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { OptionSheet } from "../../components/OptionSheet.js";
+import { RecordList } from "../../components/RecordList.js";
+import { SearchBox } from "../../components/SearchBox.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { TopPage } from "../../components/TopPage.js";
+import { Txt } from "../../components/Txt.js";
+import { useIsWide } from "../../theme/index.js";
+import { matchesQuery, plural, roleLabels } from "../../utils/words.js";
+import { STATE_CHIPS } from "./accessWords.js";
+import { useAccessRoster } from "./useAccessRoster.js";
+import { useLastSeen } from "./useLastSeen.js";
+import { useStationTime } from "./useStationTime.js";
+
+const ROLE_FILTERS = [
+	{ value: null, label: "Any role" },
+	...ROLES.map((value) => ({ value, label: roleLabels[value] })),
+];
+
+const emailOf = ({ user, invite, employee }) => (user ?? invite ?? employee).email ?? "";
+
+const isIn = (state, person) =>
+	state === "current" ? person.state !== "terminated" : person.state === state;
+
+function PersonRow({ person, seen, onPress }) {
+	const { fullName, role } = person.employee;
+	const chip = <StatusChip {...STATE_CHIPS[person.state]} />;
+	const shared = { avatar: fullName, title: fullName, onPress };
+	if (!useIsWide()) {
+		const caption = [roleLabels[role], seen].filter(Boolean).join(" · ");
+		return <ListRow {...shared} caption={caption} trailing={chip} />;
+	}
+	const columns = (
+		<>
+			<Txt style={styles.column}>{roleLabels[role]}</Txt>
+			<Txt variant="caption" style={styles.column}>
+				{seen}
+			</Txt>
+			<Row style={styles.chip}>{chip}</Row>
+		</>
+	);
+	return <ListRow {...shared} chevron caption={emailOf(person)} trailing={columns} />;
+}
+
+export function PeopleScreen({ navigation }) {
+	const roster = useAccessRoster();
+	const lastSeen = useLastSeen();
+	const stationTime = useStationTime();
+	const isWide = useIsWide();
+	const [query, setQuery] = useState("");
+	const [state, setState] = useState("current");
+	const [role, setRole] = useState(null);
+	const [isChoosingRole, setIsChoosingRole] = useState(false);
+
+	const found = roster.filter(
+		(person) =>
+			(!role || person.employee.role === role) &&
+			matchesQuery(query, person.employee.fullName, emailOf(person)),
+	);
+	const states = Object.entries({ current: { label: "Everyone" }, ...STATE_CHIPS })
+		.map(([value, { label }]) => ({
+			value,
+			label,
+			count: found.filter((person) => isIn(value, person)).length,
+		}))
+		.filter(({ value, count }) => count > 0 || [state, "current"].includes(value));
+
+	const renderRow = useCallback(
+		(person) => {
+			const seenAt = lastSeen?.[person.user?.id];
+			return (
+				<PersonRow
+					person={person}
+					seen={seenAt && `Seen ${stationTime(seenAt)}`}
+					onPress={() => navigation.navigate("PersonAccess", { id: person.id })}
+				/>
+			);
+		},
+		[lastSeen, stationTime, navigation],
+	);
+
+	const log = { icon: "time-outline", label: "Access log" };
+	const LogButton = isWide ? Button : IconButton;
+	const withAccess = roster.filter((person) => person.state === "active").length;
+	return (
+		<TopPage
+			title="People and access"
+			caption={`${plural(withAccess, "person", "people")} with access`}
+			scroll={false}
+			action={
+				<LogButton {...log} variant="outlined" onPress={() => navigation.navigate("AccessLog")} />
+			}
+		>
+			<RecordList
+				data={found.filter((person) => isIn(state, person))}
+				renderRow={renderRow}
+				header={
+					<>
+						<Row>
+							<SearchBox
+								label="Name or email"
+								value={query}
+								onChange={setQuery}
+								style={styles.search}
+							/>
+							<Button
+								small
+								variant="outlined"
+								icon="funnel-outline"
+								label={roleLabels[role] ?? "Any role"}
+								onPress={() => setIsChoosingRole(true)}
+							/>
+						</Row>
+						<FilterPills label="Access" options={states} value={state} onChange={setState} />
+					</>
+				}
+				empty={{ icon: "search", title: "No one matches", text: "Try another name or filter." }}
+				add={{ label: "Invite staff", onPress: () => navigation.navigate("InviteStaff") }}
+			/>
+			{isChoosingRole && (
+				<OptionSheet
+					title="Show one role"
+					options={ROLE_FILTERS}
+					value={role}
+					onClose={() => setIsChoosingRole(false)}
+					onChoose={(value) => {
+						setRole(value);
+						setIsChoosingRole(false);
+					}}
+				/>
+			)}
+		</TopPage>
+	);
+}
+
+const styles = StyleSheet.create({
+	search: { flex: 1 },
+	column: { width: "19%" },
+	chip: { width: 112 },
+});

@@ -1,0 +1,67 @@
+import { mayManage } from "../../../rules/access.js";
+import { Button } from "../../components/Button.js";
+import { EmptyState } from "../../components/EmptyState.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { Notice } from "../../components/Notice.js";
+import { Placeholder } from "../../components/Placeholder.js";
+import { Section } from "../../components/Section.js";
+import { useConnection, useViewer } from "../../store/hooks.js";
+import { roleLabels } from "../../utils/words.js";
+import { AccessEventList } from "./AccessEventList.js";
+import { STATE_CHIPS } from "./accessWords.js";
+import { PersonActions } from "./PersonActions.js";
+import { PersonCard } from "./PersonCard.js";
+import { useAccessRoster } from "./useAccessRoster.js";
+import { useLastSeen } from "./useLastSeen.js";
+import { useStationTime } from "./useStationTime.js";
+
+function Summary({ person: { employee, user, invite, state } }) {
+	const stationTime = useStationTime();
+	const seenAt = useLastSeen()?.[user?.id];
+	const ending = state === "expired" ? "expired" : "works until";
+	return (
+		<PersonCard
+			name={employee.fullName}
+			role={employee.role}
+			chip={STATE_CHIPS[state]}
+			lines={[
+				(user ?? invite ?? employee).email,
+				seenAt && `Last seen ${stationTime(seenAt)}`,
+				invite && `${roleLabels[invite.role]} invite ${ending} ${stationTime(invite.expiresAt)}`,
+			]}
+		/>
+	);
+}
+
+export function PersonAccessScreen({ navigation, route }) {
+	const { id } = route.params;
+	const person = useAccessRoster().find((each) => each.id === id);
+	const viewer = useViewer();
+	const { loaded } = useConnection();
+
+	if (!person) {
+		const missing = { icon: "person-outline", title: "No such person", text: "Check the link." };
+		return <InnerPage>{loaded ? <EmptyState {...missing} /> : <Placeholder />}</InnerPage>;
+	}
+
+	const header = (
+		<>
+			<Summary person={person} />
+			{mayManage(viewer.role, person) ? (
+				<PersonActions person={person} />
+			) : (
+				<Notice text="Only an owner can change the access of an owner or a manager." />
+			)}
+			<Section title="History" plain />
+		</>
+	);
+	const openRecord = () => navigation.navigate("Employee", { id });
+	return (
+		<InnerPage
+			scroll={false}
+			action={<Button small variant="quiet" label="HR record" onPress={openRecord} />}
+		>
+			<AccessEventList employeeId={id} header={header} />
+		</InnerPage>
+	);
+}

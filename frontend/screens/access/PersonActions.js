@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { RESET_CODE_HOURS } from "../../../rules/access.js";
+import { ListRow } from "../../components/ListRow.js";
+import { OptionSheet } from "../../components/OptionSheet.js";
+import { Section } from "../../components/Section.js";
+import { useViewer } from "../../store/hooks.js";
+import { roleOptions } from "./accessWords.js";
+import { InviteForm } from "./InviteForm.js";
+import { LeavingSheet } from "./LeavingSheet.js";
+import { useAccessActions } from "./useAccessActions.js";
+
+// Each is [title, caption, icon, tone].
+const ROWS = {
+	changeRole: ["Change role", "Reaches their open app at once", "swap-horizontal", "violet"],
+	resetCode: [
+		"Issue a reset code",
+		`For a forgotten password. Lasts ${RESET_CODE_HOURS} hours`,
+		"key",
+		"blue",
+	],
+	signOut: ["Sign out everywhere", "For a lost phone", "log-out", "amber"],
+	disable: ["Disable access", "They stay on the roster and the schedule", "ban", "red"],
+	restore: ["Restore access", "Their password works again", "lock-open", "green"],
+	newCode: ["New code", "Replaces their invite code", "refresh", "blue"],
+	revoke: ["Revoke invite", "Their code stops working", "close-circle", "amber"],
+	terminate: ["Terminate", "Ends access and frees their shifts and vans", "exit", "red"],
+	rehire: ["Rehire", "Brings this record back, with its history", "refresh-circle", "green"],
+};
+
+const OFFERED = {
+	active: ["changeRole", "resetCode", "signOut", "disable", "terminate"],
+	disabled: ["restore", "changeRole", "terminate"],
+	invited: ["newCode", "revoke", "terminate"],
+	expired: ["newCode", "revoke", "terminate"],
+	noAccount: ["changeRole", "terminate"],
+	terminated: ["rehire"],
+};
+
+export function PersonActions({ person }) {
+	const viewer = useViewer();
+	const { act, busy, showInvite, codeSheet } = useAccessActions();
+	const [sheet, setSheet] = useState(null);
+	const { employee, state } = person;
+	const close = () => setSheet(null);
+
+	function renderAction(name) {
+		const [title, caption, icon, tone] = ROWS[name];
+		const opensSheet = name === "changeRole" || name === "terminate";
+		return (
+			<ListRow
+				key={name}
+				{...{ title, caption, tone }}
+				icon={`${icon}-outline`}
+				chevron
+				disabled={busy}
+				onPress={() => (opensSheet ? setSheet(name) : act(name, person))}
+			/>
+		);
+	}
+
+	async function chooseRole(role) {
+		if (role !== employee.role) await act("changeRole", person, role);
+		close();
+	}
+
+	return (
+		<>
+			{state === "noAccount" && (
+				<Section title="Invite" plain>
+					<InviteForm key={employee.version} employee={employee} onIssued={showInvite} />
+				</Section>
+			)}
+			<Section title="Access">{OFFERED[state].map(renderAction)}</Section>
+			{sheet === "changeRole" && (
+				<OptionSheet
+					title="Role"
+					options={roleOptions(viewer.role)}
+					value={employee.role}
+					onChoose={chooseRole}
+					onClose={close}
+				/>
+			)}
+			<LeavingSheet employeeId={employee.id} open={sheet === "terminate"} onClose={close} />
+			{codeSheet}
+		</>
+	);
+}

@@ -1,0 +1,113 @@
+import { FlatList, StyleSheet } from "react-native";
+import { Button } from "../../components/Button.js";
+import { IconButton } from "../../components/IconButton.js";
+import { Column, Row } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { Notice } from "../../components/Notice.js";
+import { Sheet } from "../../components/Sheet.js";
+import { useConfirm } from "../../context/ConfirmContext.js";
+import { saveTextFile } from "../../services/device/exportFile";
+import { printPage } from "../../services/device/printPage";
+import { shareText } from "../../services/device/shareText.js";
+import { useTable } from "../../store/hooks.js";
+import { space } from "../../theme/index.js";
+import { CSV_TYPE } from "../../utils/csv.js";
+import { scrollerProps } from "../../utils/platform.js";
+import { plural } from "../../utils/words.js";
+import { LocalOnlyNotice, useHandOff } from "./HandOff.js";
+import { slipMessage, slipsCsv, slipSheet } from "./slips.js";
+import { useSlips } from "./useSlips.js";
+
+const UNSAVED_QUESTION = {
+	title: "Close without printing?",
+	text: "These codes cannot be shown again. You would have to make new ones.",
+	confirmLabel: "Close anyway",
+	cancelLabel: "Go back",
+	destructive: true,
+};
+
+// The outcome of inviting everyone.
+export function SlipsSheet({ invites, skipped, onClose }) {
+	const { slips, isLocalOnly } = useSlips("invite", invites);
+	const { attempt, notice, hasHandedOff } = useHandOff();
+	const employees = useTable("employees");
+	const confirm = useConfirm();
+	const isEmpty = slips.length === 0;
+
+	async function close() {
+		if (isEmpty || hasHandedOff || (await confirm(UNSAVED_QUESTION))) onClose();
+	}
+
+	const save = () =>
+		saveTextFile({ name: "invites.csv", text: slipsCsv(slips), mimeType: CSV_TYPE });
+	const renderSlip = ({ item: slip }) => (
+		<ListRow
+			avatar={slip.fullName}
+			title={slip.fullName}
+			caption={slip.code}
+			actions={
+				<IconButton
+					icon="share-outline"
+					variant="quiet"
+					label={`Share with ${slip.fullName}`}
+					onPress={() => attempt(() => shareText(slipMessage(slip)))}
+				/>
+			}
+		/>
+	);
+
+	return (
+		<Sheet
+			title={`${plural(slips.length, "invite")} ready`}
+			caption="Shown only now. Print them, or share each with its person."
+			scroll={false}
+			onClose={close}
+			footer={
+				<>
+					{notice}
+					<Row>
+						<Button
+							variant="outlined"
+							label="Save as CSV"
+							disabled={isEmpty}
+							style={styles.action}
+							onPress={() => attempt(save)}
+						/>
+						<Button
+							icon="print-outline"
+							label="Print slips"
+							disabled={isEmpty}
+							style={styles.action}
+							onPress={() => attempt(() => printPage(slipSheet(slips)))}
+						/>
+					</Row>
+				</>
+			}
+		>
+			<FlatList
+				{...scrollerProps}
+				data={slips}
+				keyExtractor={({ code }) => code}
+				renderItem={renderSlip}
+				ListHeaderComponent={
+					<Column gap="sm" style={styles.notices}>
+						{skipped.map(({ employeeId, reason }) => (
+							<Notice
+								key={employeeId}
+								tone="amber"
+								title={`${employees[employeeId]?.fullName} was not invited`}
+								text={reason}
+							/>
+						))}
+						{isLocalOnly && <LocalOnlyNotice />}
+					</Column>
+				}
+			/>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	action: { flex: 1 },
+	notices: { paddingHorizontal: space.lg },
+});

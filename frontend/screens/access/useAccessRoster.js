@@ -1,0 +1,20 @@
+import { useMemo } from "react";
+import { accessRoster } from "../../../rules/access.js";
+import { toTimestamp } from "../../../rules/dates.js";
+import { useNow, useRecords } from "../../store/hooks.js";
+
+const byName = new Intl.Collator("en").compare;
+
+export function useAccessRoster() {
+	const employees = useRecords("employees");
+	const users = useRecords("users");
+	const invites = useRecords("invites");
+	const now = useNow();
+	return useMemo(
+		() =>
+			accessRoster({ employees, users, invites }, toTimestamp(now)).sort((a, b) =>
+				byName(a.employee.fullName, b.employee.fullName),
+			),
+		[employees, users, invites, now],
+	);
+}

@@ -1,0 +1,37 @@
+import { passwordChangeSchema } from "../../../rules/schemas/access.js";
+import { SubmitButton } from "../../components/form/SubmitButton.js";
+import { TextField } from "../../components/form/TextField.js";
+import { useStationForm } from "../../components/form/useStationForm.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { Panel } from "../../components/Panel.js";
+import { Txt } from "../../components/Txt.js";
+import { useNotify } from "../../context/NotifyContext.js";
+import { useClient } from "../../store/hooks.js";
+import { NewPasswordField } from "../entry/NewPasswordField.js";
+
+export function PasswordScreen({ navigation }) {
+	const client = useClient();
+	const notify = useNotify();
+	const form = useStationForm({
+		schema: passwordChangeSchema,
+		defaults: { currentPassword: "", password: "" },
+		async onSubmit(body) {
+			await client.request({ method: "post", path: "/auth/password", body });
+			notify("Password changed");
+			navigation.goBack();
+		},
+	});
+
+	return (
+		<InnerPage>
+			<Panel>
+				<TextField form={form} name="currentPassword" label="Current password" kind="password" />
+				<NewPasswordField form={form} label="New password" submits />
+				<SubmitButton form={form} label="Change password" />
+				<Txt variant="caption" center>
+					Your other devices will be signed out.
+				</Txt>
+			</Panel>
+		</InnerPage>
+	);
+}
