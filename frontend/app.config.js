@@ -1,7 +1,34 @@
 import { withEntitlementsPlist } from "expo/config-plugins.js";
 
 const BLUE = "#1A6BFF";
-const APP_ID = "app.stationops.mobile";
+// An app store gives each id to one publisher, so yours needs its own.
+const APP_ID = process.env.APP_ID || "app.stationops.mobile";
+
+// What libraries ask for on behalf of features that the app does not use.
+const UNUSED_PERMISSIONS = [
+	"android.permission.SYSTEM_ALERT_WINDOW",
+	"android.permission.READ_EXTERNAL_STORAGE",
+	"android.permission.USE_BIOMETRIC",
+	"android.permission.USE_FINGERPRINT",
+	"com.google.android.c2dm.permission.RECEIVE",
+	// Counts on the launcher's icon, one maker at a time.
+	"android.permission.READ_APP_BADGE",
+	"com.anddoes.launcher.permission.UPDATE_COUNT",
+	"com.htc.launcher.permission.READ_SETTINGS",
+	"com.htc.launcher.permission.UPDATE_SHORTCUT",
+	"com.huawei.android.launcher.permission.CHANGE_BADGE",
+	"com.huawei.android.launcher.permission.READ_SETTINGS",
+	"com.huawei.android.launcher.permission.WRITE_SETTINGS",
+	"com.majeur.launcher.permission.UPDATE_BADGE",
+	"com.oppo.launcher.permission.READ_SETTINGS",
+	"com.oppo.launcher.permission.WRITE_SETTINGS",
+	"com.sec.android.provider.badge.permission.READ",
+	"com.sec.android.provider.badge.permission.WRITE",
+	"com.sonyericsson.home.permission.BROADCAST_BADGE",
+	"com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+	"me.everything.badger.permission.BADGE_COUNT_READ",
+	"me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
 
 // Reminders are scheduled on the phone, so the app has no use for remote push.
 const withoutRemotePush = (config) =>
@@ -34,7 +61,7 @@ export default {
 			monochromeImage: "./assets/adaptive-icon.png",
 			backgroundColor: BLUE,
 		},
-		blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+		blockedPermissions: UNUSED_PERMISSIONS,
 	},
 	web: { output: "single", favicon: "./assets/favicon.png" },
 	plugins: [

@@ -1,4 +1,4 @@
-import { constants, existsSync } from "node:fs";
+import { constants, existsSync, statSync } from "node:fs";
 import { copyFile, link, mkdir } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { withEngine } from "../config/database.js";
@@ -9,11 +9,14 @@ import { OperatorError } from "../utils/operatorError.js";
 import { listPhotos, packArchive, photosIn, withStaging } from "./archive.js";
 import { columnsByTable, copyTables } from "./copyTables.js";
 
+const sizeOf = (file) => statSync(file, { throwIfNoEntry: false })?.size;
+
 // Gives `to` each photo that it lacks. A photo never changes, so a hard link is as good as a copy.
 export async function linkPhotos(from, to) {
-	const held = new Set(await listPhotos(to));
-	for (const name of (await listPhotos(from)).filter((name) => !held.has(name))) {
+	for (const name of await listPhotos(from)) {
 		const [source, target] = [from, to].map((dataDir) => join(photosIn(dataDir), name));
+		// A copy taken while the photo was still being written is short.
+		if (sizeOf(target) >= (sizeOf(source) ?? 0)) continue;
 		await mkdir(dirname(target), { recursive: true, mode: 0o700 });
 		await link(source, target)
 			.catch(() => copyFile(source, target, constants.COPYFILE_FICLONE))

@@ -1,3 +1,5 @@
+import { ConnectionError } from "sequelize";
+
 // Faults of the database or the disk that pass, or that the operator can end. They answer 503,
 // on which devices keep their writes and wait.
 export class DatabaseDown extends Error {
@@ -24,7 +26,8 @@ export function describeOutage(error) {
 	if (DISK_FAILING.test(error.code)) {
 		return outage("diskFailing", "The server cannot use its disk, which may be full.");
 	}
-	if (error instanceof DatabaseDown || DATABASE_BUSY.test(error.code)) {
+	const isUnreachable = error instanceof DatabaseDown || error instanceof ConnectionError;
+	if (isUnreachable || DATABASE_BUSY.test(error.code)) {
 		return outage("databaseDown", "The server's database is not answering.");
 	}
 	return null;
