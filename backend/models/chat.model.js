@@ -20,5 +20,7 @@ export const messages = {
 		memberIds: secret(json([])),
 		// [{ employeeId, name }] for each person that a notice names, so that a deletion finds it.
 		mentions: secret(json([])),
+		// The text in its search form (rules/search.js).
+		searchText: secret(text("")),
 	},
 };

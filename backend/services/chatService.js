@@ -3,8 +3,12 @@ import { Op } from "sequelize";
 import { toTimestamp } from "../../rules/dates.js";
 import { messageIdOf, threadIdOf } from "../../rules/ids.js";
 import { MESSAGES_AFTER_FOUND } from "../../rules/schemas/chat.js";
+import { searchForm } from "../../rules/search.js";
 import { requireVisible } from "../sync/views.js";
-import { invalid } from "../utils/errors.js";
+import { claimPhoto } from "./mediaService.js";
+
+// The columns that hold a message's words.
+export const reword = (text = "") => ({ text, searchText: searchForm(text) });
 
 // thread is { kind, date?, memberIds? }.
 export async function ensureThread({ db, organisation }, thread) {
@@ -20,7 +24,7 @@ export async function openThread(station, { kind, date, memberIds }) {
 }
 
 // The condition for a thread's messages: all of them, or those up to a few past `around`.
-export async function messagesIn(station, { threadId, around }) {
+export async function messagesIn({ threadId, around }, station) {
 	await requireVisible(station, "threads", threadId);
 	if (!around) return { threadId };
 	const found = await requireVisible(station, "messages", around);
@@ -39,6 +43,7 @@ async function addMessage({ db, now, organisation, run }, thread, message) {
 	);
 	return db.messages.insert({
 		...message,
+		...reword(message.text),
 		threadId: thread.id,
 		threadKind: thread.kind,
 		memberIds: thread.memberIds,
@@ -52,11 +57,11 @@ export async function sendMessage(station, { clientId, threadId, text, photoUrl 
 	const id = messageIdOf(actor.id, clientId);
 	const alreadySent = await db.messages.get(id);
 	if (alreadySent) return alreadySent;
-	if (photoUrl) throw invalid("photoUrl", "Upload the photo first");
+	if (photoUrl) await claimPhoto(station, photoUrl, "photoUrl");
 	return addMessage(station, thread, { id, clientId, senderId: actor.id, text, photoUrl });
 }
 
-// A message from the station itself. `named` lists the employees whose names are in the text.
+// A message from the station itself. `named` lists the employees that it names, in that order.
 export async function postNotice(station, thread, text, named = []) {
 	return addMessage(station, await ensureThread(station, thread), {
 		clientId: randomUUID(),

@@ -1,0 +1,64 @@
+import { can } from "../../rules/abilities.js";
+import { dayName } from "../../rules/dates.js";
+import { deletionDueOn } from "../../rules/deletion.js";
+import { requireVisible } from "../sync/views.js";
+import { conflict, forbidden, invalid } from "../utils/errors.js";
+import { postNotice } from "./chatService.js";
+import { erasePerson } from "./erasureService.js";
+
+const alreadyErased = () => conflict("alreadyErased", "That person's data is already erased.");
+
+async function subjectOf({ actor, db }, { userId, employeeId }) {
+	const isOwn =
+		(userId ?? actor.id) === actor.id && (employeeId ?? actor.employeeId) === actor.employeeId;
+	if (!isOwn && !can(actor.role, "deletion.complete")) {
+		throw forbidden("You may ask only for your own data to be deleted.");
+	}
+	const named = userId && (await db.users.require(userId)).employeeId;
+	if (named && employeeId && named !== employeeId) {
+		throw invalid("employeeId", "Give the person whose account userId is, or leave it out");
+	}
+	return db.employees.require(named ?? employeeId ?? actor.employeeId);
+}
+
+async function tellOwners(station, request, employee) {
+	const dueOn = dayName(deletionDueOn(request, station.zone));
+	const text = `${employee.fullName} asked for their data to be deleted. Complete it in Settings by ${dueOn}.`;
+	for (const { id } of await station.db.users.matching({ role: "owner", active: true })) {
+		if (id === station.actor.id) continue;
+		await postNotice(station, { kind: "direct", memberIds: [id] }, text, [employee]);
+	}
+}
+
+// Asking twice gives the first request, so its due date stands.
+export async function recordRequest(station, { id, ...person }) {
+	const { db, timestamp } = station;
+	const employee = await subjectOf(station, person);
+	const employeeId = employee.id;
+	const [earlier] = await db.deletionRequests.matching({ employeeId, status: "pending" });
+	const [user] = await db.users.matching({ employeeId });
+	if (earlier) return db.deletionRequests.update(earlier, { userId: user?.id });
+
+	const request = await db.deletionRequests.insert({
+		id,
+		userId: user?.id,
+		employeeId,
+		requestedAt: timestamp,
+	});
+	await tellOwners(station, request, employee);
+	return request;
+}
+
+export async function withdrawRequest(station, { id }) {
+	const request = await requireVisible(station, "deletionRequests", id);
+	if (request.status === "done") throw alreadyErased();
+	return station.db.deletionRequests.remove(request);
+}
+
+export async function completeRequest(station, { id }) {
+	const { db, timestamp } = station;
+	const request = await db.deletionRequests.require(id);
+	if (request.status === "done") return request;
+	await erasePerson(station, request.employeeId);
+	return db.deletionRequests.update(request, { status: "done", completedAt: timestamp });
+}

@@ -1,0 +1,67 @@
+import { Op } from "sequelize";
+import { isErased } from "../../rules/deletion.js";
+import { sortNaturally } from "../../rules/naturalOrder.js";
+import { bestFirst, MOST_RESULTS, rankOf, SEARCH_FORMS, termsOf } from "../../rules/search.js";
+import { presentAll, visibleTo } from "../sync/views.js";
+
+// With this many prefix matches in hand, one pass over the messages is usually enough.
+const MESSAGES_TO_RANK = 200;
+
+async function visible({ actor, db }, kind, conditions, options) {
+	const where = { [Op.and]: [...conditions, visibleTo(actor, kind)] };
+	return presentAll(actor, kind, await db[kind].find(where, options));
+}
+
+const ranked = (group, records, terms) =>
+	bestFirst(records, (record) => rankOf(SEARCH_FORMS[group](record), terms));
+
+async function findDrivers(station, terms) {
+	const drivers = await visible(station, "employees", [{ role: "driver" }]);
+	const named = drivers.filter((driver) => !isErased(driver));
+	return ranked(
+		"drivers",
+		sortNaturally(named, ({ fullName }) => fullName),
+		terms,
+	);
+}
+
+async function findScorecards(station, drivers) {
+	const places = new Map(drivers.map(({ id }, place) => [id, place]));
+	const scorecards = await visible(station, "scorecards", [{ employeeId: [...places.keys()] }], {
+		order: [["weekStart", "DESC"], "id"],
+		limit: MOST_RESULTS,
+	});
+	return bestFirst(scorecards, ({ employeeId }) => places.get(employeeId));
+}
+
+async function findVehicles(station, terms) {
+	const vehicles = await visible(station, "vehicles", [], { order: ["sortKey", "id"] });
+	return ranked("vehicles", vehicles, terms);
+}
+
+async function findMessages(station, terms) {
+	const latestWith = (part, limit) =>
+		visible(
+			station,
+			"messages",
+			terms.map((term) => ({ searchText: { [Op.substring]: term[part] } })),
+			{ order: [["sentAt", "DESC"]], limit },
+		);
+	const byPrefix = await latestWith("prefix", MESSAGES_TO_RANK);
+	// A flood of V10 must not bury an older V1.
+	const byWord = byPrefix.length < MESSAGES_TO_RANK ? [] : await latestWith("whole", MOST_RESULTS);
+	const distinct = new Map([...byWord, ...byPrefix].map((message) => [message.id, message]));
+	return ranked("messages", [...distinct.values()], terms);
+}
+
+export async function search(station, { q }) {
+	const terms = termsOf(q);
+	if (terms.length === 0) return { drivers: [], scorecards: [], vehicles: [], messages: [] };
+	const drivers = await findDrivers(station, terms);
+	return {
+		drivers,
+		scorecards: await findScorecards(station, drivers),
+		vehicles: await findVehicles(station, terms),
+		messages: await findMessages(station, terms),
+	};
+}
