@@ -1,0 +1,30 @@
+import { csv } from "../tableFiles.js";
+import { MANAGING } from "./roles.js";
+
+export const stops = {
+	"POST /employees/import": {
+		allowed: MANAGING,
+		request: ({ unique }) => ({
+			path: "/employees/import",
+			file: csv("fullName,phone", `Imported ${unique()},202-555-0100`),
+		}),
+	},
+	"POST /vehicles/import": {
+		allowed: MANAGING,
+		request: ({ unique }) => ({
+			path: "/vehicles/import",
+			file: csv("name,plate", `Van ${unique()},P${unique()}`),
+		}),
+	},
+	"POST /scorecards/import": {
+		allowed: MANAGING,
+		async request({ addEmployee, unique }) {
+			const { transporterId } = await addEmployee(undefined, { transporterId: `T${unique()}` });
+			return {
+				path: "/scorecards/import",
+				body: { overwrite: "true" },
+				file: csv("transporterId,weekStart,overallScore", `${transporterId},2026-06-07,88`),
+			};
+		},
+	},
+};
