@@ -57,7 +57,7 @@ function AccessRow({ employee, navigation }) {
 			tone={account?.active ? "green" : "neutral"}
 			title={title}
 			caption={account?.email ?? "Invite them, so that they can answer roll call themselves"}
-			onPress={() => navigation.navigate("People")}
+			onPress={() => navigation.navigate("PersonAccess", { id: employee.id })}
 		/>
 	);
 }
