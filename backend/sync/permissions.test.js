@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import { before, describe, it } from "node:test";
 import { ROUTES } from "../routes/index.js";
 import { SOCKET_EVENTS } from "../socket.js";
-import { PASSWORD, personOf } from "../testing/stationBuilder.js";
 import { eventually, useTestServer } from "../testing/testServer.js";
 import { buildWorld, nameOfRoute, sendStop, STOPS } from "../testing/tour/index.js";
 import { ALL, STAFF } from "../testing/tour/roles.js";
@@ -27,7 +26,7 @@ describe("who may do and see what", () => {
 		const lowerCase = text.toLowerCase();
 		for (const { text: marker, label, seers } of world.markers) {
 			if (!seers.includes(name))
-				assert.ok(!lowerCase.includes(marker), `${name} received ${label}`);
+				assert.ok(!lowerCase.includes(marker.toLowerCase()), `${name} received ${label}`);
 		}
 	}
 
@@ -52,8 +51,7 @@ describe("who may do and see what", () => {
 
 	async function callerFor(person, { endsSession }) {
 		if (!endsSession) return person;
-		const signIn = { email: person.email, password: PASSWORD };
-		return personOf(world.baseUrl, await world.stranger.must("post", "/auth/login", signIn));
+		return person === outsider ? (await api.station()).owner : world.addPerson(person.user.role);
 	}
 
 	const stateOf = async () => (await world.owner.must("get", "/sync")).version;

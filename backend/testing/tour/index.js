@@ -5,7 +5,7 @@
 // `allowed` lists the roles that get a 2xx, or is "public"; every other role must get 403.
 // `request` makes what it needs as world.owner and gives { path, body?, file? }; with `file`, a
 // Buffer, the body goes as multipart fields. It runs many times in one world, so it should make
-// fresh records rather than use up shared ones. `endsSession: true` gets a session of its own.
+// fresh records rather than use up shared ones. `endsSession: true` gets a person of its own.
 //
 // `world` is a station from stationBuilder.js at EVENING, with:
 //   manager, dispatcher, driver, colleague   people; the last two have shifts on TOMORROW
