@@ -66,6 +66,7 @@ export async function createServer({ clock, env, args }) {
 		url,
 		dataDir,
 		output: () => output,
+		pid: () => child.pid,
 		start,
 		stop,
 		async restart() {
