@@ -1,4 +1,5 @@
 import { dateIn, MINUTE } from "./dates.js";
+import { compareText } from "./naturalOrder.js";
 
 export const INCIDENT_TYPES = ["collision", "damage", "mechanical", "other"];
 export const SEVERITIES = ["low", "medium", "high"];
@@ -35,3 +36,12 @@ export function fitsFilters(incident, { from, to, ...fields }, zone) {
 	const date = dateIn(zone, Date.parse(incident.occurredAt));
 	return (!from || date >= from) && (!to || date <= to);
 }
+
+export const newestFirst = (incidents) =>
+	[...incidents].sort((a, b) => compareText(b.occurredAt, a.occurredAt) || compareText(b.id, a.id));
+
+// Where a van is damaged, by those of its incidents that are still open.
+export const openDamage = (incidents) =>
+	DAMAGE_AREAS.filter((area) =>
+		incidents.some(({ status, damageAreas }) => status === "open" && damageAreas.includes(area)),
+	);

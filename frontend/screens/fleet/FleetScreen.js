@@ -1,0 +1,121 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, useCallback, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { sortNaturally } from "../../../rules/naturalOrder.js";
+import { Button } from "../../components/Button.js";
+import { FilterPills } from "../../components/FilterPills.js";
+import { ListRow } from "../../components/ListRow.js";
+import { RecordList } from "../../components/RecordList.js";
+import { SearchBox } from "../../components/SearchBox.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { TopPage } from "../../components/TopPage.js";
+import { Touchable } from "../../components/Touchable.js";
+import { Txt } from "../../components/Txt.js";
+import { useAbilities, useRecords } from "../../store/hooks.js";
+import { radius, space, TOUCH_TARGET } from "../../theme/index.js";
+import { matchesQuery, plural } from "../../utils/words.js";
+import { useOpenIncidents } from "../incidents/useOpenIncidents.js";
+import { useStatusChange } from "./useStatusChange.js";
+import { VAN_STATUSES, vanStatusOptions } from "./vanStatuses.js";
+
+const VanRow = memo(function VanRow({ van, openIncidents, onChangeStatus }) {
+	const navigation = useNavigation();
+	const look = VAN_STATUSES[van.status];
+	const detail = van.status === "active" ? van.type : van.statusReason || van.type;
+	return (
+		<ListRow
+			row={van}
+			icon="bus"
+			tone={look.tone}
+			title={van.name}
+			caption={[van.plate, detail].filter(Boolean).join(" · ")}
+			onPress={() => navigation.navigate("Van", { id: van.id })}
+			actions={
+				<Touchable
+					label={`${look.label}: change the status of ${van.name}`}
+					onPress={() => onChangeStatus(van.id)}
+					style={styles.status}
+				>
+					<StatusChip {...look} />
+				</Touchable>
+			}
+		>
+			{openIncidents > 0 && (
+				<Txt variant="small" tone="amber">
+					{plural(openIncidents, "open incident")}
+				</Txt>
+			)}
+		</ListRow>
+	);
+});
+
+export function FleetScreen({ navigation }) {
+	const can = useAbilities();
+	const vehicles = useRecords("vehicles");
+	const openIncidents = useOpenIncidents();
+	const { changeStatus, sheets } = useStatusChange();
+	const [query, setQuery] = useState("");
+	const [shown, setShown] = useState("all");
+
+	const sorted = useMemo(() => sortNaturally(vehicles, ({ name }) => name), [vehicles]);
+	const found = sorted.filter((van) => matchesQuery(query, van.name, van.plate, van.vin, van.type));
+	const under = (pill) => found.filter(({ status }) => pill === "all" || status === pill);
+	const pills = [{ value: "all", label: "All" }, ...vanStatusOptions].map(({ value, label }) => ({
+		value,
+		label,
+		count: under(value).length,
+	}));
+	const renderRow = useCallback(
+		(van) => <VanRow van={van} openIncidents={openIncidents[van.id]} onChangeStatus={changeStatus} />,
+		[openIncidents, changeStatus],
+	);
+	const hasVans = vehicles.length > 0;
+	const firstStep = can("fleet.import") ? "Add your first, or import your fleet's list." : "Add your first.";
+
+	return (
+		<TopPage
+			title="Fleet"
+			scroll={false}
+			action={
+				can("fleet.import") && (
+					<Button
+						small
+						variant="outlined"
+						icon="cloud-upload-outline"
+						label="Import"
+						onPress={() => navigation.navigate("Import", { kind: "vehicles" })}
+					/>
+				)
+			}
+		>
+			<RecordList
+				data={under(shown)}
+				renderRow={renderRow}
+				header={
+					hasVans && (
+						<>
+							<SearchBox label="Search by name, plate or VIN" value={query} onChange={setQuery} />
+							<FilterPills label="Status" options={pills} value={shown} onChange={setShown} />
+						</>
+					)
+				}
+				empty={
+					hasVans
+						? { icon: "search", title: "No van matches", text: "Try another status or search." }
+						: { icon: "bus-outline", title: "No vans yet", text: firstStep }
+				}
+				add={{ label: "Add van", onPress: () => navigation.navigate("VanForm") }}
+			/>
+			{sheets}
+		</TopPage>
+	);
+}
+
+const styles = StyleSheet.create({
+	status: {
+		minHeight: TOUCH_TARGET,
+		justifyContent: "center",
+		paddingHorizontal: space.sm,
+		borderRadius: radius.field,
+	},
+});

@@ -1,0 +1,154 @@
+import { useCallback, useMemo, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { openDamage } from "../../../rules/incidents.js";
+import { Button } from "../../components/Button.js";
+import { FilterPills } from "../../components/FilterPills.js";
+import { IconButton } from "../../components/IconButton.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { Column, Row } from "../../components/Layout.js";
+import { Notice } from "../../components/Notice.js";
+import { Panel } from "../../components/Panel.js";
+import { RecordList } from "../../components/RecordList.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { SyncMark } from "../../components/SyncMark.js";
+import { Txt } from "../../components/Txt.js";
+import { useRecord } from "../../store/hooks.js";
+import { space, useIsWide } from "../../theme/index.js";
+import { scrollerProps } from "../../utils/platform.js";
+import { plural } from "../../utils/words.js";
+import { ReportButton } from "../incidents/reports/ReportButton.js";
+import { useNames } from "../incidents/useNames.js";
+import { VanOutline } from "../incidents/VanOutline.js";
+import { AbsentPage } from "./AbsentPage.js";
+import { HistoryRow } from "./HistoryRow.js";
+import { useStatusChange } from "./useStatusChange.js";
+import { useVanHistory } from "./useVanHistory.js";
+import { printVanHistory } from "./vanReport.js";
+import { VAN_STATUSES } from "./vanStatuses.js";
+
+const PILLS = { all: "All", incident: "Incidents", driver: "Drivers", status: "Status" };
+
+const under = (entries, pill) => entries.filter(({ kind }) => pill === "all" || kind === pill);
+
+function Summary({ van, incidents, onChangeStatus }) {
+	const open = incidents.filter(({ status }) => status === "open");
+	return (
+		<Panel>
+			<Row spread>
+				<Row>
+					<StatusChip {...VAN_STATUSES[van.status]} />
+					<SyncMark row={van} compact />
+				</Row>
+				<Button small variant="outlined" label="Change status" onPress={onChangeStatus} />
+			</Row>
+			{van.status !== "active" && Boolean(van.statusReason) && <Txt>{van.statusReason}</Txt>}
+			<Column gap="xxs">
+				<Txt variant="strong" selectable>
+					{[van.plate, van.type].filter(Boolean).join(" · ")}
+				</Txt>
+				{Boolean(van.vin) && (
+					<Txt variant="caption" selectable>
+						VIN {van.vin}
+					</Txt>
+				)}
+			</Column>
+			<Txt variant="label" level={2}>
+				{open.length > 0 ? plural(open.length, "open incident") : "No open incidents"}
+			</Txt>
+			<VanOutline marked={openDamage(open)} />
+		</Panel>
+	);
+}
+
+function VanPage({ van, navigation }) {
+	const names = useNames();
+	const isWide = useIsWide();
+	const { entries, incidents, loading, error, retry } = useVanHistory(van);
+	const { changeStatus, sheets } = useStatusChange();
+	const [shown, setShown] = useState("all");
+	const rows = useMemo(() => under(entries, shown), [entries, shown]);
+	const renderRow = useCallback(
+		({ kind, record }) => <HistoryRow kind={kind} record={record} names={names} />,
+		[names],
+	);
+	const isWhole = !loading && !error;
+	const pills = Object.entries(PILLS).map(([value, label]) => ({
+		value,
+		label,
+		count: isWhole && value !== "all" ? under(entries, value).length : undefined,
+	}));
+	const summary = <Summary van={van} incidents={incidents} onChangeStatus={() => changeStatus(van.id)} />;
+
+	return (
+		<InnerPage
+			title={van.name}
+			width="regular"
+			scroll={false}
+			action={
+				<>
+					<ReportButton
+						icon="print-outline"
+						label="Print or save as PDF"
+						make={(client) => printVanHistory(client, van.id, names)}
+					/>
+					<IconButton
+						icon="pencil"
+						label="Edit van"
+						onPress={() => navigation.navigate("VanForm", { id: van.id })}
+					/>
+				</>
+			}
+			footer={
+				<Button
+					icon="add"
+					label="Log incident"
+					onPress={() => navigation.navigate("IncidentForm", { vehicleId: van.id })}
+				/>
+			}
+		>
+			<View style={styles.columns}>
+				{isWide && (
+					<ScrollView {...scrollerProps} style={styles.side} contentContainerStyle={styles.sideContent}>
+						{summary}
+					</ScrollView>
+				)}
+				<RecordList
+					data={rows}
+					renderRow={renderRow}
+					loading={loading}
+					header={
+						<>
+							{!isWide && summary}
+							<FilterPills label="History" options={pills} value={shown} onChange={setShown} />
+							{Boolean(error) && (
+								<Notice
+									tone="neutral"
+									title="Only recent history is shown"
+									text={error}
+									action={{ label: "Retry", onPress: retry }}
+								/>
+							)}
+						</>
+					}
+					empty={{
+						icon: "time-outline",
+						title: "Nothing here yet",
+						text: "Incidents, drivers and status changes collect here.",
+					}}
+				/>
+			</View>
+			{sheets}
+		</InnerPage>
+	);
+}
+
+export function VanScreen({ route, navigation }) {
+	const van = useRecord("vehicles", route.params.id);
+	return van ? <VanPage van={van} navigation={navigation} /> : <AbsentPage noun="van" />;
+}
+
+const styles = StyleSheet.create({
+	columns: { flex: 1, flexDirection: "row" },
+	side: { flexGrow: 0, width: 400 },
+	sideContent: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+});

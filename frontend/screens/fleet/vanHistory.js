@@ -1,0 +1,23 @@
+import { wasDriven } from "../../../rules/holdings.js";
+import { compareText } from "../../../rules/naturalOrder.js";
+import { VAN_STATUSES } from "./vanStatuses.js";
+
+const entriesOf = (kind, records, field) =>
+	records.map((record) => ({ id: record.id, kind, at: record[field], record }));
+
+// One van's past, newest first: { id, kind, at, record }. `now` is a timestamp.
+export const vanHistory = ({ incidents, statusChanges, holdings }, now) =>
+	[
+		...entriesOf("incident", incidents, "occurredAt"),
+		...entriesOf("status", statusChanges, "at"),
+		...entriesOf(
+			"driver",
+			holdings.filter((holding) => wasDriven(holding) && holding.heldFrom <= now),
+			"heldFrom",
+		),
+	].sort((a, b) => compareText(b.at, a.at) || (b.record.version ?? 0) - (a.record.version ?? 0));
+
+export function statusChangeTitle({ from, to }) {
+	if (!from) return to === "active" ? "Joined the fleet" : `Joined the fleet, ${to}`;
+	return to === "active" ? "Returned to service" : VAN_STATUSES[to].label;
+}

@@ -1,0 +1,70 @@
+import { toTimestamp } from "../../../rules/dates.js";
+import { openDamage } from "../../../rules/incidents.js";
+import { printPage } from "../../services/device/printPage";
+import { clockTime } from "../../utils/dates.js";
+import { html } from "../../utils/html.js";
+import { factsOf, SETTLEMENT_FIELDS, TYPE_LOOKS } from "../incidents/incidentWords.js";
+import { readAll, readOne } from "../incidents/reports/reading.js";
+import { reportPage, tableOf, vanFacts, whenCell, words } from "../incidents/reports/reportParts.js";
+import { statusChangeTitle, vanHistory } from "./vanHistory.js";
+import { VAN_STATUSES } from "./vanStatuses.js";
+
+const INCIDENT_FIELDS = ["status", "severity", "damageAreas", ...SETTLEMENT_FIELDS];
+
+// For each kind of entry: the person, and what happened.
+const CELLS = {
+	incident(incident, names) {
+		const facts = factsOf(incident, INCIDENT_FIELDS, names).map((fact) => fact.join(": "));
+		return [
+			incident.employeeId,
+			html`<b>Incident: ${TYPE_LOOKS[incident.type].label}</b>${words(incident.description)}
+				<div class="quiet">${facts.join(" · ")}</div>`,
+		];
+	},
+	status: (change) => [
+		change.byEmployeeId,
+		html`<b>${statusChangeTitle(change)}</b>${words(change.reason)}`,
+	],
+	driver: ({ employeeId, heldUntil }, { zone }) => [
+		employeeId,
+		`Had the keys until ${clockTime(heldUntil, zone)}`,
+	],
+};
+
+export function vanReport({ van, records, names, now }) {
+	const { incidents } = records;
+	const open = incidents.filter(({ status }) => status === "open");
+	const rows = vanHistory(records, toTimestamp(now)).map(({ kind, at, record }) => {
+		const [employeeId, what] = CELLS[kind](record, names);
+		return [
+			whenCell(at, names),
+			html`<td class="when">${names.person(employeeId)}</td>`,
+			html`<td>${what}</td>`,
+		];
+	});
+	return reportPage({
+		title: `Van history: ${van.name}`,
+		names,
+		now,
+		facts: [
+			...vanFacts(van),
+			["Status", [VAN_STATUSES[van.status].label, van.statusReason].filter(Boolean).join(": ")],
+			["Incidents", `${incidents.length} in all, ${open.length} open`],
+		],
+		damage: [openDamage(open), "Open damage"],
+		body: html`<h2>History, newest first</h2>
+			${tableOf(["When", "Who", "What"], rows)}`,
+	});
+}
+
+export async function printVanHistory(client, vehicleId, names) {
+	const path = `/vehicles/${vehicleId}`;
+	const [van, incidents, statusChanges, holdings] = await Promise.all([
+		readOne(client, path),
+		readAll(client, "/incidents", { vehicleId }),
+		readAll(client, `${path}/status-changes`),
+		readAll(client, `${path}/holdings`),
+	]);
+	const records = { incidents, statusChanges, holdings };
+	await printPage(vanReport({ van, records, names, now: client.now() }));
+}

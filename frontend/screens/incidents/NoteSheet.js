@@ -1,0 +1,30 @@
+import { noteSchema } from "../../../rules/schemas/incidents.js";
+import { FormSheet } from "../../components/form/FormSheet.js";
+import { TextField } from "../../components/form/TextField.js";
+import { useStationForm } from "../../components/form/useStationForm.js";
+import { useClient } from "../../store/hooks.js";
+import { addNote } from "./incidentWrites.js";
+
+export function NoteSheet({ incident, title, onClose }) {
+	const client = useClient();
+	const form = useStationForm({
+		schema: noteSchema,
+		defaults: { text: "" },
+		onSubmit({ text }) {
+			addNote(client, incident.id, title, text);
+			onClose();
+		},
+	});
+	return (
+		<FormSheet form={form} title="Add a note" caption={title} submitLabel="Save note" onClose={onClose}>
+			<TextField
+				form={form}
+				name="text"
+				label="Note"
+				hint="It stays on the timeline and cannot be edited."
+				multiline
+				autoFocus
+			/>
+		</FormSheet>
+	);
+}

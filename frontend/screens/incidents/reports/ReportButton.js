@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { IconButton } from "../../../components/IconButton.js";
+import { useNotify } from "../../../context/NotifyContext.js";
+import { useClient } from "../../../store/hooks.js";
+
+// A report is read afresh from the server, since one with silent gaps would mislead an insurer.
+export function ReportButton({ icon, label, make }) {
+	const client = useClient();
+	const notify = useNotify();
+	const [busy, setBusy] = useState(false);
+
+	async function run() {
+		if (busy) return;
+		setBusy(true);
+		try {
+			await make(client);
+		} catch (error) {
+			const offline = "A report needs a connection, so that nothing is missing from it.";
+			notify(error.status === 0 ? offline : error.message, { tone: "red" });
+		} finally {
+			setBusy(false);
+		}
+	}
+
+	return (
+		<IconButton icon={busy ? "hourglass-outline" : icon} label={label} aria-busy={busy} onPress={run} />
+	);
+}
