@@ -8,7 +8,11 @@ import { useConnection } from "../../store/hooks.js";
 export function AbsentPage({ noun, loading, error, retry }) {
 	const { loaded } = useConnection();
 	let state = (
-		<EmptyState icon="search" title={`There is no such ${noun}`} text="Go back and choose another." />
+		<EmptyState
+			icon="search"
+			title={`There is no such ${noun}`}
+			text="Go back and choose another."
+		/>
 	);
 	if (loading || !loaded) state = <Placeholder />;
 	else if (error) state = <ErrorState error={error} onRetry={retry} />;

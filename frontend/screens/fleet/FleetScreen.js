@@ -66,11 +66,15 @@ export function FleetScreen({ navigation }) {
 		count: under(value).length,
 	}));
 	const renderRow = useCallback(
-		(van) => <VanRow van={van} openIncidents={openIncidents[van.id]} onChangeStatus={changeStatus} />,
+		(van) => (
+			<VanRow van={van} openIncidents={openIncidents[van.id]} onChangeStatus={changeStatus} />
+		),
 		[openIncidents, changeStatus],
 	);
 	const hasVans = vehicles.length > 0;
-	const firstStep = can("fleet.import") ? "Add your first, or import your fleet's list." : "Add your first.";
+	const firstStep = can("fleet.import")
+		? "Add your first, or import your fleet's list."
+		: "Add your first.";
 
 	return (
 		<TopPage

@@ -31,7 +31,9 @@ function VanForm({ van, navigation }) {
 	function add(values) {
 		const defaults = { status: "active", statusReason: "", createdAt: toTimestamp(client.now()) };
 		const label = `Add the van ${values.name}`;
-		client.write(creating({ ...RESOURCE, label, values: { ...values, id: client.newId() }, defaults }));
+		client.write(
+			creating({ ...RESOURCE, label, values: { ...values, id: client.newId() }, defaults }),
+		);
 		notify(`${values.name} added`);
 	}
 
@@ -48,12 +50,28 @@ function VanForm({ van, navigation }) {
 	});
 
 	return (
-		<InnerPage title={van && `Edit ${van.name}`} footer={<SubmitButton form={form} label="Save van" />}>
+		<InnerPage
+			title={van && `Edit ${van.name}`}
+			footer={<SubmitButton form={form} label="Save van" />}
+		>
 			<Panel>
-				<TextField form={form} name="name" label="Name" hint="What the station calls it, such as V12" submits />
+				<TextField
+					form={form}
+					name="name"
+					label="Name"
+					hint="What the station calls it, such as V12"
+					submits
+				/>
 				<TextField form={form} name="plate" label="Plate" kind="code" submits />
 				<TextField form={form} name="vin" label="VIN" kind="code" optional submits />
-				<TextField form={form} name="type" label="Type" hint="Such as cargo van or step van" optional submits />
+				<TextField
+					form={form}
+					name="type"
+					label="Type"
+					hint="Such as cargo van or step van"
+					optional
+					submits
+				/>
 			</Panel>
 		</InnerPage>
 	);

@@ -77,7 +77,9 @@ function VanPage({ van, navigation }) {
 		label,
 		count: isWhole && value !== "all" ? under(entries, value).length : undefined,
 	}));
-	const summary = <Summary van={van} incidents={incidents} onChangeStatus={() => changeStatus(van.id)} />;
+	const summary = (
+		<Summary van={van} incidents={incidents} onChangeStatus={() => changeStatus(van.id)} />
+	);
 
 	return (
 		<InnerPage
@@ -108,7 +110,11 @@ function VanPage({ van, navigation }) {
 		>
 			<View style={styles.columns}>
 				{isWide && (
-					<ScrollView {...scrollerProps} style={styles.side} contentContainerStyle={styles.sideContent}>
+					<ScrollView
+						{...scrollerProps}
+						style={styles.side}
+						contentContainerStyle={styles.sideContent}
+					>
 						{summary}
 					</ScrollView>
 				)}

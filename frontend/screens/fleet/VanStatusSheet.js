@@ -11,7 +11,7 @@ import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useRecord } from "../../store/hooks.js";
 import { plural } from "../../utils/words.js";
 import { useOpenIncidents } from "../incidents/useOpenIncidents.js";
-import { changeVanStatus } from "./changeVanStatus.js";
+import { changeVanStatus, isOnComingShift } from "./changeVanStatus.js";
 import { VAN_STATUSES, vanStatusOptions } from "./vanStatuses.js";
 
 const CONSEQUENCES = {
@@ -36,10 +36,11 @@ function StatusForm({ van, onClose, onOffTheRoad }) {
 		schema: statusSchema,
 		defaults: { status: van.status === "active" ? "grounded" : "active", statusReason: "" },
 		async onSubmit(changes) {
+			const displaces = isOffTheRoad(changes) && isOnComingShift(client, van);
 			await changeVanStatus(client, van, changes);
 			notify(`${van.name}: ${VAN_STATUSES[changes.status].label.toLowerCase()}`);
 			onClose();
-			if (isOffTheRoad(changes) && !isOffTheRoad(van)) onOffTheRoad?.();
+			if (displaces) onOffTheRoad?.();
 		},
 	});
 	const status = useWatch({ control: form.control, name: "status" });
@@ -74,7 +75,7 @@ function StatusForm({ van, onClose, onOffTheRoad }) {
 	);
 }
 
-// `onOffTheRoad` is called, after `onClose`, when the van has just been grounded or retired.
+// `onOffTheRoad` is called, after `onClose`, when grounding or retiring took the van off a shift.
 export function VanStatusSheet({ vehicleId, open, ...rest }) {
 	const van = useRecord("vehicles", vehicleId);
 	return open && van ? <StatusForm van={van} {...rest} /> : null;

@@ -1,5 +1,18 @@
 import { returnsToService } from "../../../rules/fleet.js";
+import { dayRowId } from "../../../rules/ids.js";
+import { hasStarted } from "../../../rules/rollCall.js";
+import { selectOrganisation, selectRecords, selectTable } from "../../store/selectors.js";
 import { rowPatched } from "../../store/writes.js";
+
+// Whether taking the van off the road would leave a driver without one.
+export function isOnComingShift(client, van) {
+	const state = client.store.getState();
+	const shifts = selectTable(state, "scheduleEntries");
+	return selectRecords(state, "vanAssignments")
+		.filter(({ vehicleId }) => vehicleId === van.id)
+		.map(({ date, employeeId }) => shifts[dayRowId("scheduleEntries", date, employeeId)])
+		.some((shift) => shift && !hasStarted(shift, selectOrganisation(state).timeZone, client.now()));
+}
 
 // Taking a van out of service waits in the outbox like any write. Putting one back needs a
 // connection, so that it can never undo a grounding that this device had not heard of.

@@ -5,7 +5,13 @@ import { clockTime } from "../../utils/dates.js";
 import { html } from "../../utils/html.js";
 import { factsOf, SETTLEMENT_FIELDS, TYPE_LOOKS } from "../incidents/incidentWords.js";
 import { readAll, readOne } from "../incidents/reports/reading.js";
-import { reportPage, tableOf, vanFacts, whenCell, words } from "../incidents/reports/reportParts.js";
+import {
+	reportPage,
+	tableOf,
+	vanFacts,
+	whenCell,
+	words,
+} from "../incidents/reports/reportParts.js";
 import { statusChangeTitle, vanHistory } from "./vanHistory.js";
 import { VAN_STATUSES } from "./vanStatuses.js";
 

@@ -42,8 +42,12 @@ export function CloseSheet({ incident, title, onClose }) {
 				await changeVanStatus(client, van, { status: "active", statusReason: "Incident closed" });
 			}
 			const label = `${isClosing ? "Close" : "Edit"}: ${title}`;
-			changeIncident(client, incident.id, label, { ...changes, ...(isClosing && { status: "closed" }) });
-			if (isClosing) notify(returns ? `Closed, and ${van.name} is back in service` : "Incident closed");
+			changeIncident(client, incident.id, label, {
+				...changes,
+				...(isClosing && { status: "closed" }),
+			});
+			if (isClosing)
+				notify(returns ? `Closed, and ${van.name} is back in service` : "Incident closed");
 			onClose();
 		},
 	});

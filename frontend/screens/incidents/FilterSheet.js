@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { incidentFiltersSchema } from "../../../rules/schemas/incidents.js";
 import { Button } from "../../components/Button.js";
@@ -50,13 +51,21 @@ export function FilterSheet({ filters, onChange, onClose }) {
 			footer={<Button small variant="quiet" label="Clear all" onPress={() => apply({})} />}
 		>
 			<SelectField form={form} name="vehicleId" label="Van" options={vans} noneLabel="Any van" />
-			<SelectField form={form} name="employeeId" label="Driver" options={people} noneLabel="Anyone" />
+			<SelectField
+				form={form}
+				name="employeeId"
+				label="Driver"
+				options={people}
+				noneLabel="Anyone"
+			/>
 			<ChoiceField form={form} name="type" label="Type" options={withAny(TYPE_LOOKS)} />
 			<ChoiceField form={form} name="severity" label="Severity" options={withAny(SEVERITY_LOOKS)} />
-			<Row style={{ alignItems: "flex-start" }}>
+			<Row style={styles.top}>
 				<DateField grow form={form} name="from" label="From" />
 				<DateField grow form={form} name="to" label="To" />
 			</Row>
 		</FormSheet>
 	);
 }
+
+const styles = StyleSheet.create({ top: { alignItems: "flex-start" } });

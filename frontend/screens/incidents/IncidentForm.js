@@ -72,7 +72,12 @@ export function IncidentForm({ edited, vehicleId, photoUrl }) {
 			<KnownIncidents incidents={known} names={names} />
 			<Panel>
 				<ChoiceField form={form} name="type" label="Type" options={optionsOf(TYPE_LOOKS)} />
-				<ChoiceField form={form} name="severity" label="Severity" options={optionsOf(SEVERITY_LOOKS)} />
+				<ChoiceField
+					form={form}
+					name="severity"
+					label="Severity"
+					options={optionsOf(SEVERITY_LOOKS)}
+				/>
 				{grounding && (
 					<SwitchRow
 						checkbox

@@ -73,7 +73,12 @@ export function IncidentPhotos({ incident, title }) {
 					renderCaption={({ entry }, name) => entry && <Progress entry={entry} name={name} />}
 					renderAction={(photo, close) =>
 						!photo.entry && (
-							<Button small variant="outlined" label="Remove" onPress={() => detach(photo, close)} />
+							<Button
+								small
+								variant="outlined"
+								label="Remove"
+								onPress={() => detach(photo, close)}
+							/>
 						)
 					}
 				/>

@@ -15,6 +15,7 @@ import { useClient, useRecord } from "../../store/hooks.js";
 import { space, useIsWide } from "../../theme/index.js";
 import { AbsentPage } from "../fleet/AbsentPage.js";
 import { VAN_STATUSES } from "../fleet/vanStatuses.js";
+import { ReplacementSheet } from "../vans/ReplacementSheet.js";
 import { CloseSheet } from "./CloseSheet.js";
 import { IncidentPhotos } from "./IncidentPhotos.js";
 import { IncidentTimeline } from "./IncidentTimeline.js";
@@ -85,7 +86,8 @@ export function IncidentScreen({ route, navigation }) {
 	const { id } = incident;
 	const title = incidentTitle(incident, names);
 	const sheetProps = { incident, title, onClose: () => setSheet(null) };
-	const reopen = () => changeIncident(client, id, `Reopen: ${title}`, { status: "open", outcome: null });
+	const reopen = () =>
+		changeIncident(client, id, `Reopen: ${title}`, { status: "open", outcome: null });
 
 	return (
 		<InnerPage
@@ -128,6 +130,11 @@ export function IncidentScreen({ route, navigation }) {
 					<IncidentTimeline incident={incident} names={names} onAddNote={() => setSheet("note")} />
 				</Column>
 			</View>
+			<ReplacementSheet
+				vehicleId={incident.vehicleId}
+				open={route.params.offer === "vans"}
+				onClose={() => navigation.setParams({ offer: undefined })}
+			/>
 			{sheet === "close" && <CloseSheet {...sheetProps} />}
 			{sheet === "note" && <NoteSheet {...sheetProps} />}
 		</InnerPage>

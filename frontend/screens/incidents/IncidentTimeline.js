@@ -21,7 +21,9 @@ function EventRow({ event, names }) {
 			{...look}
 			row={event}
 			caption={`${names.person(event.byEmployeeId)} · ${when}`}
-			actions={event.kind === "photoRemoved" && <PhotoGrid small photos={[{ url: event.photoUrl }]} />}
+			actions={
+				event.kind === "photoRemoved" && <PhotoGrid small photos={[{ url: event.photoUrl }]} />
+			}
 		>
 			{lines.map((line) => (
 				<Txt key={line} selectable>

@@ -28,7 +28,7 @@ const filterText = (name, value, names) =>
 // The filters live in the address, so a reload or a shared link shows the same list.
 function useFilters({ show, ...params } = {}) {
 	const given = JSON.stringify(params);
-	const shown = show in EMPTY ? show : "open";
+	const shown = Object.hasOwn(EMPTY, show) ? show : "open";
 	const narrowing = useMemo(
 		() => incidentFiltersSchema.omit({ status: true }).safeParse(JSON.parse(given)).data ?? {},
 		[given],

@@ -29,7 +29,12 @@ export function KnownIncidents({ incidents, names }) {
 				</Column>
 			))}
 			{incidents.length > shown && (
-				<Button small variant="quiet" label="Show more" onPress={() => setShown(shown + 3 * STEP)} />
+				<Button
+					small
+					variant="quiet"
+					label="Show more"
+					onPress={() => setShown(shown + 3 * STEP)}
+				/>
 			)}
 		</Section>
 	);

@@ -16,7 +16,13 @@ export function NoteSheet({ incident, title, onClose }) {
 		},
 	});
 	return (
-		<FormSheet form={form} title="Add a note" caption={title} submitLabel="Save note" onClose={onClose}>
+		<FormSheet
+			form={form}
+			title="Add a note"
+			caption={title}
+			submitLabel="Save note"
+			onClose={onClose}
+		>
 			<TextField
 				form={form}
 				name="text"

@@ -22,12 +22,14 @@ export function instantEntered(values, start, zone) {
 
 export function incidentFormSchema({ start, zone, now }) {
 	const isPast = (values) => !isInFuture(instantEntered(values, start, zone), now());
-	return incidentSchema
-		.pick({ vehicleId: true, type: true, description: true, damageAreas: true })
-		.extend({
-			...momentSchema.shape,
-			severity: z.enum(incidentSchema.shape.severity.options, "Choose how bad it is"),
-		})
-		// `when` shows it at once, and not only when every other field is right.
-		.refine(isPast, { path: ["time"], error: FUTURE_TIME, when: () => true });
+	return (
+		incidentSchema
+			.pick({ vehicleId: true, type: true, description: true, damageAreas: true })
+			.extend({
+				...momentSchema.shape,
+				severity: z.enum(incidentSchema.shape.severity.options, "Choose how bad it is"),
+			})
+			// `when` shows it at once, and not only when every other field is right.
+			.refine(isPast, { path: ["time"], error: FUTURE_TIME, when: () => true })
+	);
 }

@@ -11,7 +11,10 @@ export function photosOf({ id, photoUrls }, outbox) {
 			const removed = `/media${request.path.slice(path.length)}`;
 			if (!failure) photos = photos.filter(({ url }) => url !== removed);
 		} else if (!photos.some(({ url }) => url && url === request.body.photoUrl)) {
-			photos.push({ entry, ...(upload ? { photoId: upload.photoId } : { url: request.body.photoUrl }) });
+			photos.push({
+				entry,
+				...(upload ? { photoId: upload.photoId } : { url: request.body.photoUrl }),
+			});
 		}
 	}
 	return photos;

@@ -6,7 +6,7 @@ import { isOffTheRoad } from "../../../rules/vans.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useTable } from "../../store/hooks.js";
-import { changeVanStatus } from "../fleet/changeVanStatus.js";
+import { changeVanStatus, isOnComingShift } from "../fleet/changeVanStatus.js";
 import { incidentFormSchema, instantEntered, momentOf } from "./incidentFormSchema.js";
 import { incidentTitle, TYPE_LOOKS } from "./incidentWords.js";
 import { changeIncident, logIncident } from "./incidentWrites.js";
@@ -73,12 +73,13 @@ export function useIncidentForm(given, names) {
 		const id = client.newId();
 		const title = incidentTitle(values, names);
 		logIncident(client, { ...values, id, occurredAt, employeeId }, title, draft.photos);
+		const displaces = ground && isOnComingShift(client, van);
 		if (ground) {
 			const statusReason = `${TYPE_LOOKS[values.type].label} incident, ${severity} severity`;
 			await changeVanStatus(client, van, { status: "grounded", statusReason });
 		}
 		notify(ground ? `Incident logged and ${van.name} grounded` : "Incident logged");
-		navigation.replace("Incident", { id });
+		navigation.replace("Incident", { id, ...(displaces && { offer: "vans" }) });
 	}
 
 	function saveEdit({ date: _date, time: _time, ...changes }) {

@@ -23,6 +23,11 @@ export function ReportButton({ icon, label, make }) {
 	}
 
 	return (
-		<IconButton icon={busy ? "hourglass-outline" : icon} label={label} aria-busy={busy} onPress={run} />
+		<IconButton
+			icon={busy ? "hourglass-outline" : icon}
+			label={label}
+			aria-busy={busy}
+			onPress={run}
+		/>
 	);
 }

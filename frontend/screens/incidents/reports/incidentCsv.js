@@ -15,7 +15,15 @@ const WORDED = [
 	"outcome",
 	"claimReference",
 ];
-const HEADINGS = ["Date", "Time", ...WORDED.map(fieldLabel), "Repair cost", "Closed", "Photos", "Id"];
+const HEADINGS = [
+	"Date",
+	"Time",
+	...WORDED.map(fieldLabel),
+	"Repair cost",
+	"Closed",
+	"Photos",
+	"Id",
+];
 
 export function incidentCsv(incidents, names) {
 	const localOf = (timestamp) => momentOf(Date.parse(timestamp), names.zone);

@@ -6,7 +6,14 @@ import { factsOf, holdingSpan, incidentTitle, SETTLEMENT_FIELDS } from "../incid
 import { readAll, readOne, readPhotoData } from "./reading.js";
 import { reportPage, tableOf, vanFacts, whenCell, words } from "./reportParts.js";
 
-const FACT_FIELDS = ["occurredAt", "employeeId", "type", "severity", "status", ...SETTLEMENT_FIELDS];
+const FACT_FIELDS = [
+	"occurredAt",
+	"employeeId",
+	"type",
+	"severity",
+	"status",
+	...SETTLEMENT_FIELDS,
+];
 
 function eventCells(event, { photoUrls }, names) {
 	const { title, lines } = describeEvent(event, names);
@@ -42,14 +49,18 @@ export function incidentReport({ incident, van, events, holders, photos, names, 
 		body: html`<h2>What happened</h2>
 			${words(incident.description)}
 			<h2>Who had the keys</h2>
-			${keys.length > 0
-				? tableOf(["Driver", "Assigned", "Relative to the incident"], keys)
-				: html`<p>The van had not been assigned to anyone by then.</p>`}
+			${
+				keys.length > 0
+					? tableOf(["Driver", "Assigned", "Relative to the incident"], keys)
+					: html`<p>The van had not been assigned to anyone by then.</p>`
+			}
 			<h2>Timeline</h2>
 			${tableOf(["When", "Who", "What"], timeline)}
-			${photos.length > 0 &&
-			html`<h2>Photos</h2>
-				<div class="photos">${photos.map(photoFigure)}</div>`}`,
+			${
+				photos.length > 0 &&
+				html`<h2>Photos</h2>
+					<div class="photos">${photos.map(photoFigure)}</div>`
+			}`,
 	});
 }
 
@@ -64,5 +75,7 @@ export async function printIncident(client, id, names) {
 		readAll(client, `${vanPath}/drivers`, { at: incident.occurredAt }),
 		...incident.photoUrls.map((url) => readPhotoData(client, url).catch(orMissing)),
 	]);
-	await printPage(incidentReport({ incident, van, events, holders, photos, names, now: client.now() }));
+	await printPage(
+		incidentReport({ incident, van, events, holders, photos, names, now: client.now() }),
+	);
 }

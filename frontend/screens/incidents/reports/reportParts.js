@@ -34,7 +34,12 @@ export const tableOf = (headings, rows) =>
 			</tr>
 		</thead>
 		<tbody>
-			${rows.map((cells) => html`<tr>${cells}</tr>`)}
+			${rows.map(
+				(cells) =>
+					html`<tr>
+						${cells}
+					</tr>`,
+			)}
 		</tbody>
 	</table>`;
 
@@ -58,7 +63,9 @@ const outlineOf = (areas, caption) =>
 	</figure>`;
 
 export const vanFacts = ({ name, plate, vin, type }) =>
-	Object.entries({ Van: name, Plate: plate, VIN: vin, "Van type": type }).filter(([, text]) => text);
+	Object.entries({ Van: name, Plate: plate, VIN: vin, "Van type": type }).filter(
+		([, text]) => text,
+	);
 
 // `facts` is a list of [label, text]; `damage` is [areas, caption].
 export const reportPage = ({ title, names, now, facts, damage, body }) =>
@@ -71,7 +78,13 @@ export const reportPage = ({ title, names, now, facts, damage, body }) =>
 			</p>
 			<div class="summary">
 				<table class="facts">
-					${facts.map(([label, text]) => html`<tr><th>${label}</th><td>${words(text)}</td></tr>`)}
+					${facts.map(
+						([label, text]) =>
+							html`<tr>
+								<th>${label}</th>
+								<td>${words(text)}</td>
+							</tr>`,
+					)}
 				</table>
 				${outlineOf(...damage)}
 			</div>
