@@ -73,7 +73,7 @@ async function announce(station, { vehicleId, type, severity, occurredAt }) {
 	await alertStaff(station, `Incident logged on ${name}: ${type}, ${severity} severity, ${when}.`);
 }
 
-export async function logIncident(station, { photoUrls = [], ...values }) {
+export async function recordIncident(station, { photoUrls = [], ...values }) {
 	await checkFacts(station, values);
 	const isClosed = values.status === "closed";
 	const logged = await station.db.incidents.insert({
@@ -83,6 +83,11 @@ export async function logIncident(station, { photoUrls = [], ...values }) {
 	await addEvent(station, logged, "logged");
 	const incident = await attachAll(station, logged, photoUrls, "photoUrls");
 	if (isClosed) await recordClosing(station, incident);
+	return incident;
+}
+
+export async function logIncident(station, values) {
+	const incident = await recordIncident(station, values);
 	await announce(station, incident);
 	return incident;
 }
