@@ -149,6 +149,7 @@ describe("reading a workbook", () => {
 	it("refuses one that is cut short or is some other zip", async () => {
 		const bytes = workbook({ A: rowsXml([["fullName"], ["A"]]) });
 		await refuses(bytes.subarray(0, 200), 415, /damaged/);
+		await refuses(workbook({ A: "<a>".repeat(200) + "</a>".repeat(200) }), 415, /damaged/);
 		await refuses(workbook({}), 415, /not an xlsx/);
 	});
 });

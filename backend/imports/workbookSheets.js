@@ -9,6 +9,7 @@ import { unpack } from "./unpack.js";
 
 const WANTED_PARTS = /^xl\/(_rels\/workbook\.xml\.rels|(worksheets\/)?[^/]+\.xml)$/;
 const BUILT_IN_FORMATS = { 9: "%", 10: "%", 14: "d", 15: "d", 16: "d", 17: "d", 22: "d" };
+const DEEPEST_NESTING = 100;
 const DAYS_FROM_1900_TO_1904 = 1462;
 
 const unreadable = () =>
@@ -26,7 +27,7 @@ function walk(xml, { open, text, close }) {
 	const parser = new Parser();
 	const path = [];
 	parser.on("openTag", (name, attributes, decode) => {
-		path.push(withoutPrefix(name));
+		if (path.push(withoutPrefix(name)) > DEEPEST_NESTING) throw unreadable();
 		open?.(path.at(-1), attributes, path.at(-2), decode);
 	});
 	parser.on("text", (value, decode) => text?.(decode(value), path.at(-1), path.at(-2)));
