@@ -13,13 +13,19 @@ const ADVICE = new Map(
 	}),
 );
 
+const MOST_POINTS = 3;
+const SAFETY = ["safetyEvents", "seatbeltRate", "speedingEvents"];
+
+const safetyFirst = (a, b) => SAFETY.includes(b.metric) - SAFETY.includes(a.metric);
+
 const pointOn = (weak) => `• ${describeFigure(weak)}. ${ADVICE.get(weak.metric) ?? ""}`.trim();
 
 export function composeDraft({ firstName, weakMetrics }) {
-	const count = weakMetrics.length === 1 ? "one thing" : "a few things";
+	const chosen = weakMetrics.toSorted(safetyFirst).slice(0, MOST_POINTS);
+	const count = chosen.length === 1 ? "one thing" : "a few things";
 	const points =
-		weakMetrics.length > 0
-			? `Your latest scorecard shows ${count} to work on:\n${weakMetrics.map(pointOn).join("\n")}`
+		chosen.length > 0
+			? `Your latest scorecard shows ${count} to work on:\n${chosen.map(pointOn).join("\n")}`
 			: "I would like to go over your latest scorecard with you.";
 	return [
 		`Hi ${firstName}, thank you for your work on the road.`,

@@ -21,7 +21,7 @@ export function DisputeRow({ dispute, fullName }) {
 	return (
 		<ListRow
 			title={title}
-			caption={details.join(" · ")}
+			caption={details.join("\n")}
 			row={dispute}
 			chevron
 			onPress={() => navigation.navigate("Dispute", { id })}

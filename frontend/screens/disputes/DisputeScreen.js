@@ -82,7 +82,10 @@ function DisputePage({ dispute, navigation }) {
 					<FilterPills
 						wrap
 						label="Status"
-						options={statusChoices(standing).map((value) => ({ value, ...disputeLooks[value] }))}
+						options={statusChoices(standing).map((value) => ({
+							value,
+							label: disputeLooks[value].label,
+						}))}
 						value={standing.status}
 						onChange={(status) => status !== standing.status && save({ status })}
 					/>

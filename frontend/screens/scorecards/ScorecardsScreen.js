@@ -6,6 +6,9 @@ import { useClient, useRecords } from "../../store/hooks.js";
 import { useOlderOnRequest } from "./useOlderOnRequest.js";
 import { newestWeekFirst, weekName, weekSummary } from "./weeks.js";
 
+// A snapshot holds two years of weeks, so a shorter list is the whole of it.
+const WEEKS_ALWAYS_HELD = 104;
+
 export function ScorecardsScreen({ navigation }) {
 	const client = useClient();
 	const weeks = newestWeekFirst(useRecords("scorecardWeeks"));
@@ -41,7 +44,7 @@ export function ScorecardsScreen({ navigation }) {
 				data={weeks}
 				renderRow={renderRow}
 				onRefresh={client.refresh}
-				{...(weeks.length > 0 && older)}
+				{...(weeks.length >= WEEKS_ALWAYS_HELD && older)}
 				empty={{
 					icon: "stats-chart-outline",
 					title: "No scorecards yet",
