@@ -2,9 +2,9 @@
 import assert from "node:assert/strict";
 import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
-import { readFileSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { Agent } from "node:https";
-import { userInfo } from "node:os";
+import { tmpdir, userInfo } from "node:os";
 import { join } from "node:path";
 import { test } from "node:test";
 import axios from "axios";
@@ -40,7 +40,10 @@ function startNginx(t, folder, { plainPort, tlsPort, serverPort }) {
 		env: { PATH: `${process.env.PATH}:/usr/sbin` },
 		stdio: "inherit",
 	});
-	t.after(() => nginx.kill());
+	t.after(async () => {
+		if (nginx.kill()) await once(nginx, "exit");
+		rmSync(folder, { recursive: true });
+	});
 	return once(nginx, "spawn");
 }
 
@@ -48,12 +51,13 @@ test("the documented nginx carries the app, the API, the socket and photos over 
 	const host = await scratchHost(t);
 	const [plainPort, tlsPort, serverPort] = await Promise.all([freePort(), freePort(), freePort()]);
 	const publicUrl = `https://127.0.0.1:${tlsPort}`;
-	const ca = makeCertificate(host.dataDir);
+	const folder = mkdtempSync(join(tmpdir(), "station-ops-nginx-"));
+	const ca = makeCertificate(folder);
 	const direct = await host.start();
 	const { owner, driver } = await workAnEvening(direct.url);
 	await direct.stop("SIGTERM");
 	await host.start({ PORT: serverPort, PUBLIC_URL: publicUrl, TLS_PROXY: "true" });
-	await startNginx(t, host.dataDir, { plainPort, tlsPort, serverPort });
+	await startNginx(t, folder, { plainPort, tlsPort, serverPort });
 
 	const as = ({ token }) =>
 		axios.create({
@@ -80,8 +84,11 @@ test("the documented nginx carries the app, the API, the socket and photos over 
 	await eventually(() => socket.records("rollCalls").some(({ status }) => status === "declined"));
 
 	const photo = await smallPhoto();
-	const upload = (size) =>
-		as(owner).postForm("/media", { file: new Blob([Buffer.concat([photo], size)]) });
+	function upload(size) {
+		const form = new FormData();
+		form.append("file", new Blob([Buffer.concat([photo], size)]), "van.jpg");
+		return as(owner).post("/media", form);
+	}
 	assert.equal((await upload(10 * MEGABYTE)).status, 201);
 	assert.equal((await upload(11 * MEGABYTE)).data.error.code, "tooLarge");
 

@@ -8,6 +8,7 @@ import { readSettings } from "../backend/config/settings.js";
 import { listenAs, say, scratchHost, viewOf, workAnEvening } from "../backend/testing/hosting.js";
 import { callerOf, PASSWORD } from "../backend/testing/stationBuilder.js";
 import { eventually, TODAY, TOMORROW } from "../backend/testing/testServer.js";
+import { dayRowId } from "../rules/ids.js";
 import { startScratchPostgres } from "../scripts/lib/scratchPostgres.js";
 
 let postgres;
@@ -88,10 +89,11 @@ test("a timer that runs in both processes changes a record once", async (t) => {
 		start: "10:00",
 		end: "20:00",
 	};
+	const idOf = (kind) => dayRowId(kind, day.date, day.employeeId);
 	const pending = await withRecords(settings, ({ queue }) =>
 		queue.write(orgId, async ({ db }) => {
-			await db.scheduleEntries.insert(shift);
-			return db.rollCalls.insert(day);
+			await db.scheduleEntries.insert({ ...shift, id: idOf("scheduleEntries") });
+			return db.rollCalls.insert({ ...day, id: idOf("rollCalls") });
 		}),
 	);
 

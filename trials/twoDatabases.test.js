@@ -1,0 +1,61 @@
+// A whole made-up station goes from one database to the other and back, row for row.
+import assert from "node:assert/strict";
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { embeddedFile } from "../backend/config/embeddedEngine.js";
+import { readSettings } from "../backend/config/settings.js";
+import { buildDemo } from "../backend/demo/index.js";
+import { openServer } from "../backend/server.js";
+import { scratchHost, storedRows, viewOf, workAnEvening } from "../backend/testing/hosting.js";
+import { runCommand } from "../backend/testing/serverProcess.js";
+import { callerOf } from "../backend/testing/stationBuilder.js";
+import { EVENING, setClock } from "../backend/testing/testServer.js";
+import { startScratchPostgres } from "../scripts/lib/scratchPostgres.js";
+
+async function assertOutcome(args, variables, expected, pattern) {
+	const { status, output } = await runCommand(args, variables);
+	assert.match(output, pattern);
+	assert.equal(status, expected);
+}
+
+test("a station moves to PostgreSQL, and its backup restores to the embedded database", async (t) => {
+	const postgres = await startScratchPostgres();
+	const [embedded, moved] = [await scratchHost(t, null), await scratchHost(t, postgres.url)];
+	const onPostgres = { ...moved.variables, ...embedded.variables };
+
+	setClock(EVENING);
+	const server = await openServer(
+		readSettings({ ...embedded.variables, PORT: 0, OPEN_SIGNUP: true }),
+	);
+	t.after(server.close);
+	await buildDemo(server);
+	const station = await workAnEvening(server.url);
+	await server.runTimers();
+	const before = await viewOf(server.url, station);
+	await assertOutcome(["move-to-postgres"], onPostgres, 1, /already running/);
+	await server.close();
+	const rows = await storedRows(embedded.variables);
+
+	await assertOutcome(["move-to-postgres"], onPostgres, 0, /Moved/);
+	assert.deepEqual(await storedRows(onPostgres), rows);
+	assert.equal(existsSync(embeddedFile(embedded.dataDir)), false);
+
+	const back = await scratchHost(t, null);
+	const file = join(moved.dataDir, "moved.tar.gz");
+	await assertOutcome(["backup", file], onPostgres, 0, /Backed up/);
+	await assertOutcome(["restore", file], back.variables, 0, /Restored/);
+	// A restore changes each organisation's epoch.
+	const { organisations } = rows;
+	assert.deepEqual({ ...(await storedRows(back.variables)), organisations }, rows);
+	await assertOutcome(
+		["move-to-postgres"],
+		{ ...onPostgres, ...back.variables },
+		1,
+		/already holds/,
+	);
+
+	const { url } = await moved.start(embedded.variables);
+	assert.deepEqual(await viewOf(url, station), before);
+	await callerOf(url, station.owner.token).create("/vehicles", { name: "V2", plate: "P2" });
+});
