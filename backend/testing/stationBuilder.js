@@ -54,20 +54,22 @@ export const personOf = (baseUrl, { token, user }) => ({
 	employeeId: user.employeeId,
 });
 
-export async function buildStation(baseUrl, { timeZone = "America/New_York", ...details } = {}) {
+const newEmail = (role) => `${role}.${randomUUID().slice(0, 8)}@example.com`;
+
+export async function buildStation(baseUrl, details) {
+	const session = await callerOf(baseUrl).must("post", "/organisations", {
+		name: "Test Station",
+		timeZone: "America/New_York",
+		fullName: "Test Owner",
+		email: newEmail("owner"),
+		password: PASSWORD,
+		...details,
+	});
+	return stationOf(baseUrl, personOf(baseUrl, session));
+}
+
+export async function stationOf(baseUrl, owner) {
 	const stranger = callerOf(baseUrl);
-	const newEmail = (role) => `${role}.${randomUUID().slice(0, 8)}@example.com`;
-	const owner = personOf(
-		baseUrl,
-		await stranger.must("post", "/organisations", {
-			name: "Test Station",
-			timeZone,
-			fullName: "Test Owner",
-			email: newEmail("owner"),
-			password: PASSWORD,
-			...details,
-		}),
-	);
 	const types = await owner.list("/shift-types");
 	const shiftTypes = Object.fromEntries(types.map((type) => [type.name, type]));
 	let added = 0;
