@@ -14,6 +14,7 @@ function spokenRow(row, notes, hint) {
 }
 
 // One person's answer and van together: in columns on a desktop, on two lines on a phone.
+// Notes are cut to one line, since a row that changed height would move under a finger.
 export function CrewRow({ row, notes, hint, onPress, actions }) {
 	const styles = useStyles();
 	const isWide = useIsWide();
@@ -50,15 +51,21 @@ export function CrewRow({ row, notes, hint, onPress, actions }) {
 					</>
 				) : (
 					<>
-						<View style={styles.cell}>
+						<View style={styles.line}>
 							{name}
 							{unsent}
+							<View style={styles.vanAtRight}>
+								<VanChip row={row} />
+							</View>
 						</View>
-						<View style={[styles.cell, styles.wrap]}>
+						<View style={styles.line}>
 							<AnswerChip status={row.status} />
-							<VanChip row={row} />
+							<Notes
+								notes={[...notes, { text: shiftText(row), tone: "quiet" }]}
+								numberOfLines={1}
+								style={styles.shrink}
+							/>
 						</View>
-						<Notes notes={[{ text: shiftText(row), tone: "quiet" }, ...notes]} numberOfLines={2} />
 					</>
 				)}
 			</Touchable>
@@ -74,22 +81,23 @@ const useStyles = themedStyles(() => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.sm,
-		minHeight: 48,
+		minHeight: 52,
 		paddingLeft: space.lg,
 		paddingVertical: space.xs,
 	},
-	lines: { flex: 1, gap: space.xs, paddingLeft: space.lg, paddingVertical: space.sm },
+	lines: { flex: 1, gap: space.xxs, paddingLeft: space.md, paddingVertical: space.sm },
 	person: { flex: 1 },
 	shrink: { flexShrink: 1 },
 	shift: { width: "21%" },
 	cell: { flexDirection: "row", alignItems: "center", gap: space.xs },
-	wrap: { flexWrap: "wrap" },
+	line: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: 26 },
+	vanAtRight: { maxWidth: "55%", marginLeft: "auto", overflow: "hidden" },
 	answer: { minWidth: 116 },
-	van: { minWidth: 92 },
+	van: { minWidth: 92, maxWidth: "25%", overflow: "hidden" },
 	actions: {
 		flexDirection: "row",
 		justifyContent: "flex-end",
-		minWidth: 2 * TOUCH_TARGET + space.lg,
-		paddingRight: space.sm,
+		minWidth: 2 * TOUCH_TARGET + space.md,
+		paddingRight: space.xs,
 	},
 }));

@@ -39,7 +39,7 @@ function AnswerChoice({ row, onClose }) {
 
 export function DriverSheet({ subject: row, onClose }) {
 	const openSheet = useOpenSheet();
-	const overrides = mayOverride(useViewer().role, useOrganisation());
+	const overrides = mayOverride(useViewer()?.role, useOrganisation());
 	const source = answerSource(row);
 	const notes = notesOf(row).filter(({ text }) => text !== source);
 

@@ -19,12 +19,12 @@ const FIGURES = {
 	free: { label: "Vans free", icon: "bus", tone: "blue" },
 	short: { label: "Vans short", icon: "warning", tone: "red" },
 };
-const ANSWER_FIGURES = ["confirmed", "pending", "declined", "noResponse"];
+const ANSWER_FIGURES = ["all", "confirmed", "pending", "declined", "noResponse"];
 const VAN_FIGURES = ["withoutVan", "free", "short"];
 const ONLY_IF_ANY = ["noResponse", "short"];
 
 // With `selected` it is one of a set of filters; without, it leads to another screen.
-const Figure = memo(function Figure({ name, count, selected, onChoose, style }) {
+const Figure = memo(function Figure({ name, count, selected, onChoose }) {
 	const styles = useStyles();
 	const { label, icon, tone } = FIGURES[name];
 	const ink = count > 0 ? tone : "quiet";
@@ -33,7 +33,7 @@ const Figure = memo(function Figure({ name, count, selected, onChoose, style }) 
 			{...(selected !== undefined && { role: "radio", "aria-checked": selected })}
 			label={`${count} ${label}`}
 			onPress={() => onChoose(name)}
-			style={[styles.figure, selected && styles.selected, style]}
+			style={[styles.figure, selected && styles.selected]}
 			hoverStyle={selected ? styles.selected : undefined}
 		>
 			<Row gap="xs">
@@ -42,7 +42,7 @@ const Figure = memo(function Figure({ name, count, selected, onChoose, style }) 
 					{count}
 				</Txt>
 			</Row>
-			<Txt variant="small" tone="quiet" center>
+			<Txt variant="small" tone="quiet" center numberOfLines={1}>
 				{label}
 			</Txt>
 		</Touchable>
@@ -92,21 +92,11 @@ export function ReadySummary({ board, filter, onChoose }) {
 	const summary = summaryOf(board);
 	const { icon, tone, title, detail } = headlineOf(board, summary, isStaff);
 
-	const figure = (name, style) => (
-		<Figure
-			key={name}
-			name={name}
-			count={summary[name]}
-			selected={filter && filter === name}
-			onChoose={onChoose}
-			style={style}
-		/>
+	const names = [...ANSWER_FIGURES, ...(isStaff ? VAN_FIGURES : [])].filter(
+		(name) => summary[name] > 0 || name === filter || !ONLY_IF_ANY.includes(name),
 	);
-	const figures = (names) =>
-		names
-			.filter((name) => summary[name] > 0 || name === filter || !ONLY_IF_ANY.includes(name))
-			.map((name) => figure(name, styles.share));
-	const lines = isStaff ? [ANSWER_FIGURES, VAN_FIGURES] : [ANSWER_FIGURES];
+	const half = Math.floor(names.length / 2);
+	const lines = isWide || !isStaff ? [names] : [names.slice(0, half), names.slice(half)];
 
 	return (
 		<Panel
@@ -124,12 +114,19 @@ export function ReadySummary({ board, filter, onChoose }) {
 						{detail}
 					</Txt>
 				</Column>
-				{figure("all")}
 			</Row>
 			<Progress summary={summary} />
-			{(isWide ? [lines.flat()] : lines).map((names) => (
-				<Row key={names[0]} gap="xxs">
-					{figures(names)}
+			{lines.map((line, index) => (
+				<Row key={index} gap="xxs">
+					{line.map((name) => (
+						<Figure
+							key={name}
+							name={name}
+							count={summary[name]}
+							selected={filter && filter === name}
+							onChoose={onChoose}
+						/>
+					))}
 				</Row>
 			))}
 		</Panel>
@@ -138,16 +135,16 @@ export function ReadySummary({ board, filter, onChoose }) {
 
 const useStyles = themedStyles((colors) => ({
 	panel: { padding: space.sm, gap: space.xxs },
-	headline: { paddingLeft: space.sm },
+	headline: { paddingHorizontal: space.sm, paddingVertical: space.xs },
 	figure: {
+		flex: 1,
 		minHeight: TOUCH_TARGET,
 		alignItems: "center",
-		padding: space.xs,
+		paddingVertical: space.xs,
 		borderRadius: radius.field,
 		borderWidth: 1,
 		borderColor: "transparent",
 	},
-	share: { flexGrow: 1, flexShrink: 1, flexBasis: "auto" },
 	selected: { backgroundColor: colors.inset, borderColor: colors.tones.blue.ink },
 	track: {
 		flexDirection: "row",

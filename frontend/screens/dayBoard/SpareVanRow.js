@@ -14,6 +14,7 @@ export function SpareVanRow({ van, date }) {
 	return (
 		<ListRow
 			title={van.name}
+			chevron={!look}
 			caption={caption}
 			label={`${van.name}, ${look?.label ?? "Free"}, ${caption}`}
 			disabled={isOffTheRoad(van)}

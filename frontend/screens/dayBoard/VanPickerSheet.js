@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
-import { Column } from "../../components/Layout.js";
+import { Column, Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { SearchBox } from "../../components/SearchBox.js";
@@ -13,6 +13,7 @@ import { scrollerProps } from "../../utils/platform.js";
 import { matchesQuery } from "../../utils/words.js";
 import { VAN_STATUSES } from "../fleet/vanStatuses.js";
 import { useOpenIncidents } from "../incidents/useOpenIncidents.js";
+import { useOpenSheet } from "./SheetContext.js";
 import { useBoardActions } from "./useBoardActions.js";
 import { useMaintenanceCheck } from "./useMaintenanceCheck.js";
 import { vanChoices } from "./vanChoices.js";
@@ -57,6 +58,8 @@ function VanChoice({ choice, incidents, onChoose, onSwap }) {
 
 export function VanPickerSheet({ board, subject: row, onClose }) {
 	const { give, swap } = useBoardActions();
+	// Absent when Fleet opens this list, away from a board.
+	const openSheet = useOpenSheet();
 	const mayGive = useMaintenanceCheck();
 	const incidents = useOpenIncidents();
 	const [query, setQuery] = useState("");
@@ -90,11 +93,24 @@ export function VanPickerSheet({ board, subject: row, onClose }) {
 			onClose={onClose}
 			footer={
 				row.vehicleId && (
-					<Button
-						variant="outlined"
-						label={`Free ${row.vanName}`}
-						onPress={() => settle(give, null)}
-					/>
+					<Row>
+						<Button
+							small
+							variant="outlined"
+							label={`Free ${row.vanName}`}
+							style={styles.half}
+							onPress={() => settle(give, null)}
+						/>
+						{openSheet && (
+							<Button
+								small
+								variant="outlined"
+								label={`Status of ${row.vanName}`}
+								style={styles.half}
+								onPress={() => openSheet("vanStatus", { date: row.date, id: row.vehicleId })}
+							/>
+						)}
+					</Row>
 				)
 			}
 		>
@@ -130,5 +146,6 @@ export function VanPickerSheet({ board, subject: row, onClose }) {
 
 const styles = StyleSheet.create({
 	inset: { marginHorizontal: space.lg },
+	half: { flex: 1 },
 	nothing: { padding: space.xxl },
 });

@@ -4,7 +4,7 @@ import { AnswerChip } from "../dayBoard/RowParts.js";
 import { shiftText } from "../dayBoard/wording.js";
 
 export function ColleagueRow({ row }) {
-	const isOwn = useViewer().employeeId === row.id;
+	const isOwn = useViewer()?.employeeId === row.id;
 	return (
 		<ListRow
 			avatar={row.name}

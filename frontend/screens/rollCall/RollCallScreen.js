@@ -21,7 +21,7 @@ export function RollCallScreen(props) {
 	const isStaff = useAbilities()("rollCall.run");
 	const ownShift = useRecord(
 		"scheduleEntries",
-		dayRowId("scheduleEntries", date, useViewer().employeeId),
+		dayRowId("scheduleEntries", date, useViewer()?.employeeId),
 	);
 	// Staff who also drive answer here too.
 	const answers = !isStaff || Boolean(ownShift);

@@ -33,7 +33,7 @@ const ChatBeside = memo(function ChatBeside({ date }) {
 const ChatBelow = memo(function ChatBelow({ date }) {
 	const styles = useStyles();
 	const [isOpen, setIsOpen] = useState(false);
-	const unread = useUnreadCount(threadIdOf(useViewer().orgId, threadOf(date)));
+	const unread = useUnreadCount(threadIdOf(useViewer()?.orgId, threadOf(date)));
 	return (
 		<View style={[styles.dock, isOpen && styles.open]}>
 			<ListRow

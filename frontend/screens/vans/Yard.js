@@ -8,7 +8,7 @@ import { scrollerProps } from "../../utils/platform.js";
 import { SpareVanRow } from "../dayBoard/SpareVanRow.js";
 import { useBoard } from "../dayBoard/useBoard.js";
 
-const SHOWN_STATUSES = ["active", "maintenance", "grounded"];
+const STATES = { active: "free", maintenance: "in maintenance", grounded: "grounded" };
 
 function vansLeftOn({ day }) {
 	const held = new Set(day.crew.map(({ vehicleId }) => vehicleId));
@@ -16,8 +16,15 @@ function vansLeftOn({ day }) {
 		day.vehicles.filter(({ id }) => !held.has(id)),
 		({ name }) => name,
 	);
-	return SHOWN_STATUSES.flatMap((status) => left.filter((van) => van.status === status));
+	return Object.keys(STATES).flatMap((status) => left.filter((van) => van.status === status));
 }
+
+const countsOf = (vans) =>
+	Object.entries(STATES)
+		.map(([status, words]) => [vans.filter((van) => van.status === status).length, words])
+		.filter(([count], index) => count > 0 || index === 0)
+		.map((parts) => parts.join(" "))
+		.join(" · ");
 
 const YardList = memo(function YardList({ board }) {
 	const styles = useStyles();
@@ -31,6 +38,7 @@ const YardList = memo(function YardList({ board }) {
 				<Txt variant="strong" level={2}>
 					Left in the yard
 				</Txt>
+				<Txt variant="caption">{countsOf(vans)}</Txt>
 			</View>
 			<FlatList
 				{...scrollerProps}
