@@ -11,7 +11,7 @@ import { ANSWER_LOOKS } from "./wording.js";
 // How long a tap waits for the next one on its row before it is sent.
 const TAP_HOLD_MS = 1000;
 
-function createBoardActions(client, notify) {
+export function createBoardActions(client, notify) {
 	const actor = () => ({ userId: client.store.getState().session.viewer.id, now: client.now() });
 	let lastTap = null;
 

@@ -1,0 +1,27 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { settle } from "../../../testing/renderScreen.js";
+
+// The store tells React of frames in batches.
+const BATCH_MS = 80;
+
+export const button = (name) => screen.getByRole("button", { name });
+
+export const rowFor = (name) => screen.getByLabelText(new RegExp(`^${name}, \\w`));
+
+export const labelOf = (element) => element.props["aria-label"] ?? element.props.accessibilityLabel;
+
+export const listedNames = () =>
+	screen
+		.queryAllByLabelText(/^[^,]+, (Confirmed|Waiting|Declined|No response), /)
+		.map((row) => labelOf(row).split(",")[0]);
+
+export async function press(element) {
+	fireEvent.press(element);
+	await settle();
+}
+
+export const receive = (client, kind, records) =>
+	act(async () => {
+		client.push(kind, records);
+		await new Promise((resolve) => setTimeout(resolve, BATCH_MS));
+	});

@@ -1,0 +1,57 @@
+// Records of one evening, for stationClient(). Ids are the names, so a failure reads plainly.
+import { dayRowId } from "../../../../rules/ids.js";
+import { DEFAULT_SHIFT_TYPES } from "../../../../rules/schedule.js";
+import { stationClient, VIEWER } from "../../../testing/stationClient.js";
+
+export const TODAY = "2027-03-02";
+export const TOMORROW = "2027-03-03";
+
+const shiftTypes = DEFAULT_SHIFT_TYPES.map((type) => ({ id: type.name, ...type }));
+
+export const dayRecord = (kind, employeeId, fields, date = TOMORROW) => ({
+	id: dayRowId(kind, date, employeeId),
+	date,
+	employeeId,
+	...fields,
+});
+
+export const vanRecord = (name, status = "active") => ({
+	id: name,
+	name,
+	plate: `P-${name}`,
+	status,
+});
+
+// `crew` gives, by name, { type, status, van, usual, phone, date, isOff, isViewer } and any other
+// field of their roll call. `vans` gives each van's status by its name.
+function eveningRecords({ crew, vans }) {
+	const people = Object.entries(crew).map(([name, details]) => {
+		const { type = "Standard", van, usual, phone, date, isOff, isViewer, ...answer } = details;
+		const id = isViewer ? VIEWER.employeeId : name;
+		const { start, end } = shiftTypes.find((each) => each.id === type);
+		const onDay = (kind, fields) => !isOff && dayRecord(kind, id, fields, date);
+		return {
+			employees: !isViewer && { id, fullName: name, role: "driver", status: "active", phone },
+			scheduleEntries: onDay("scheduleEntries", { shiftTypeId: type, start, end }),
+			rollCalls: onDay("rollCalls", { status: "pending", ...answer }),
+			vanAssignments: van && onDay("vanAssignments", { vehicleId: van }),
+			usualVans: usual && { id, employeeId: id, habit: [{ vehicleId: usual, days: 9 }] },
+		};
+	});
+	const kinds = Object.keys(people[0] ?? {});
+	return {
+		...Object.fromEntries(kinds.map((kind) => [kind, people.flatMap((each) => each[kind] || [])])),
+		shiftTypes,
+		vehicles: Object.entries(vans).map(([name, status]) => vanRecord(name, status)),
+	};
+}
+
+export const eveningClient = ({ crew = {}, vans = {}, records, ...options }) =>
+	stationClient({
+		now: `${TODAY}T19:00:00-05:00`,
+		records: { ...eveningRecords({ crew, vans }), ...records },
+		...options,
+	});
+
+export const queuedRequests = (client) =>
+	client.store.getState().outbox.map(({ request }) => request);

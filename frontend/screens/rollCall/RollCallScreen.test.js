@@ -1,0 +1,178 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { Linking } from "react-native";
+import { renderScreen, settle } from "../../testing/renderScreen.js";
+import {
+	button,
+	labelOf,
+	listedNames,
+	press,
+	receive,
+	rowFor,
+} from "../dayBoard/testing/boardQueries.js";
+import {
+	dayRecord,
+	eveningClient,
+	queuedRequests,
+	TODAY,
+	TOMORROW,
+} from "../dayBoard/testing/eveningRecords.js";
+import { notesOf } from "../dayBoard/wording.js";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+// Every render of a row asks for its notes.
+jest.mock("../dayBoard/wording.js", () => {
+	const wording = jest.requireActual("../dayBoard/wording.js");
+	return { ...wording, notesOf: jest.fn(wording.notesOf) };
+});
+
+const crew = {
+	Ana: { status: "confirmed", van: "V1" },
+	Ben: { phone: "(555) 010-0100 ext. 7" },
+	Cy: { status: "declined", reason: "Flu", freedVehicleId: "V2" },
+	Dee: { type: "Reserve" },
+	Eli: { type: "Reserve", status: "confirmed" },
+	Fay: { isOff: true },
+};
+const vans = { V1: "active", V2: "active" };
+
+async function open({ params, ...options } = {}) {
+	const client = await eveningClient({ crew, vans, ...options });
+	await renderScreen("RollCall", { client, params });
+	return client;
+}
+
+const radio = (name) => screen.getByRole("radio", { name });
+
+test("it opens on tomorrow with problems first, and a figure or a search narrows the list", async () => {
+	await open();
+	expect(screen.getByText("Tomorrow is not ready")).toBeOnTheScreen();
+	expect(screen.getByText("1 shift to cover")).toBeOnTheScreen();
+	expect(listedNames()).toEqual(["Cy", "Ben", "Dee", "Ana", "Eli"]);
+	await press(radio("1 Without a van"));
+	expect(listedNames()).toEqual(["Ben"]);
+	await press(radio("5 Scheduled"));
+	fireEvent.changeText(screen.getByLabelText("Search by name"), "eL");
+	expect(listedNames()).toEqual(["Eli"]);
+});
+
+test("an answer renders its own row alone, which keeps its place until sorted again", async () => {
+	const client = await open();
+	notesOf.mockClear();
+	await receive(client, "rollCalls", [dayRecord("rollCalls", "Dee", { status: "confirmed" })]);
+	expect(notesOf.mock.calls.map(([row]) => row.name)).toEqual(["Dee"]);
+	expect(radio("3 Confirmed")).toBeOnTheScreen();
+	expect(listedNames()).toEqual(["Cy", "Ben", "Dee", "Ana", "Eli"]);
+	await press(button("Sort again, problems first"));
+	expect(listedNames()).toEqual(["Cy", "Ben", "Ana", "Dee", "Eli"]);
+});
+
+test("an override shows at once, with who and when, and gives back the freed van", async () => {
+	const client = await open({ role: "manager" });
+	await press(rowFor("Cy"));
+	await press(radio("Confirmed"));
+	expect(labelOf(rowFor("Cy"))).toMatch(/^Cy, Confirmed, V2, .*Set by Test Viewer, Today, 19:0\d/);
+	expect(queuedRequests(client)).toEqual([
+		{
+			method: "put",
+			path: `/roll-call/${TOMORROW}/Cy`,
+			body: { status: "confirmed", reason: null },
+		},
+	]);
+});
+
+test("a recorded decline takes a reason and frees the van", async () => {
+	await open();
+	await press(rowFor("Ana"));
+	await press(radio("Declined"));
+	fireEvent.changeText(screen.getByLabelText(/^Reason/), "Dentist");
+	await press(button("Record the decline"));
+	expect(labelOf(rowFor("Ana"))).toMatch(/^Ana, Declined, Standard .*Needs cover, “Dentist”/);
+	expect(radio("2 Vans free")).toBeOnTheScreen();
+});
+
+test.each([false, true])(
+	"dispatchers record answers when the owner's switch is on: %s",
+	async (isOn) => {
+		await open({ role: "dispatcher", organisation: { dispatchersOverride: isOn } });
+		await press(rowFor("Ben"));
+		expect(screen.queryAllByRole("radio", { name: "No response" })).toHaveLength(isOn ? 1 : 0);
+		expect(screen.queryAllByText(/once the owner turns that on/)).toHaveLength(isOn ? 0 : 1);
+	},
+);
+
+test("cover offers confirmed reserves first and hands over the freed van", async () => {
+	const client = await open({ role: "dispatcher" });
+	await press(button("Cover for Cy"));
+	const offered = screen.getAllByRole("button", { name: /^Reserve 10:00–14:00$/ });
+	expect(offered[0]).toHaveTextContent(/^Eli/);
+	expect(screen.queryByText("Fay")).toBeNull();
+	await press(offered[0]);
+	expect(labelOf(rowFor("Eli"))).toMatch(/^Eli, Confirmed, V2, Standard .*Covering for Cy/);
+	expect(labelOf(rowFor("Cy"))).toMatch(/Covered by Eli/);
+	expect(queuedRequests(client)).toMatchObject([{ body: { coveredBy: "Eli" } }]);
+});
+
+test("a manager calls in someone who is off, and the shift needs cover again if they decline", async () => {
+	const client = await open({ role: "manager", answer: async () => ({}) });
+	await press(button("Cover for Cy"));
+	await press(screen.getByText("Fay"));
+	await press(screen.getAllByRole("button", { name: "Call in" }).at(-1));
+	expect(client.requests).toContainEqual(expect.objectContaining({ body: { coveredBy: "Fay" } }));
+
+	const shift = { shiftTypeId: "Standard", start: "10:00", end: "20:00" };
+	await receive(client, "scheduleEntries", [dayRecord("scheduleEntries", "Fay", shift)]);
+	await receive(client, "rollCalls", [
+		dayRecord("rollCalls", "Cy", { status: "declined", coveredBy: "Fay" }),
+		dayRecord("rollCalls", "Fay", { status: "declined" }),
+	]);
+	expect(button("Cover for Cy")).toBeOnTheScreen();
+});
+
+test("the waiting list dials, copies its names and marks who cannot answer", async () => {
+	const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue();
+	const changed = { ...crew, Dee: { shiftChangedAt: `${TODAY}T23:00:00.000Z` } };
+	await open({ crew: changed, params: { filter: "pending" } });
+	expect(labelOf(rowFor("Dee"))).toMatch(/Shift changed, No account/);
+	await press(screen.getByRole("link", { name: "Call Ben" }));
+	await press(screen.getByRole("link", { name: "Text Ben" }));
+	expect(openURL.mock.calls).toEqual([["tel:5550100100"], ["sms:5550100100"]]);
+	await press(button("Copy names"));
+	expect(setStringAsync).toHaveBeenCalledWith("Ben, Dee");
+});
+
+test("with no word from the server, a started shift shows no response and offers its van", async () => {
+	await open({
+		now: `${TODAY}T10:30:00-05:00`,
+		crew: { Ana: { date: TODAY, van: "V1" }, Ben: { date: TODAY, type: "Rescue" } },
+	});
+	await press(button("Today · 1 open"));
+	expect(labelOf(rowFor("Ana"))).toMatch(/^Ana, No response, V1/);
+	expect(labelOf(rowFor("Ben"))).toMatch(/^Ben, Waiting/);
+	await press(button("Free van V1 from Ana"));
+	expect(labelOf(rowFor("Ana"))).toMatch(/^Ana, No response, No van/);
+});
+
+test.each(["2027-02-31", "soon", "2027-13-01"])(
+	"the address's date %s means tomorrow",
+	async (date) => {
+		await open({ params: { date, filter: "constructor" } });
+		expect(listedNames()).toHaveLength(5);
+	},
+);
+
+test("a driver answers, sees colleagues' statuses and opens the day's chat, with no staff tools", async () => {
+	const client = await open({ role: "driver", crew: { Me: { isViewer: true }, Ana: crew.Ana } });
+	expect(screen.getByText("1 of 2 confirmed")).toBeOnTheScreen();
+	await press(button("Confirm"));
+	expect(screen.getByText("2 of 2 confirmed")).toBeOnTheScreen();
+	expect(screen.queryByText("Vans free")).toBeNull();
+	expect(screen.queryByRole("button", { name: "Day sheet" })).toBeNull();
+	expect(button("Next day")).toBeDisabled();
+	await press(button("Chat for Wed 3 Mar"));
+	expect(screen.getByPlaceholderText("Message")).toBeOnTheScreen();
+
+	await act(() => client.signOut());
+	await settle();
+	expect(screen.queryByText("Ana")).toBeNull();
+});
