@@ -7,7 +7,11 @@ const SCORES = {
 	source: { ability: "scorecards.edit", screen: "Scorecards" },
 	prompt: "Add drivers' scorecards",
 };
-const PEOPLE = { ability: "people.edit", screen: "HR" };
+const PEOPLE = {
+	ability: "people.edit",
+	screen: "HR",
+	params: () => ({ tab: "employees", filter: "drivers" }),
+};
 
 // A figure opens its `list`. With nothing to count yet, it leads to its `source` instead.
 const TILES = [
@@ -41,7 +45,7 @@ const TILES = [
 		icon: "calendar",
 		tone: "amber",
 		format: String,
-		list: { ability: "rollCall.read", screen: "RollCall", onToday: true },
+		list: { ability: "rollCall.read", screen: "RollCall", params: (today) => ({ date: today }) },
 		source: { ability: "schedule.edit", screen: "Schedule" },
 		prompt: "Add drivers to the schedule",
 	},
@@ -65,7 +69,7 @@ export function FigureTiles() {
 	function tileOf({ name, format, list, source, prompt, ...look }) {
 		const isKnown = typeof figures[name] === "number";
 		const target = isKnown ? list : hasDrivers ? source : PEOPLE;
-		const open = () => navigation.navigate(target.screen, target.onToday && { date: today });
+		const open = () => navigation.navigate(target.screen, target.params?.(today));
 		return (
 			<Tile
 				key={name}

@@ -42,7 +42,7 @@ async function open({ params, ...options } = {}) {
 	return client;
 }
 
-const radio = (name) => screen.getByRole("radio", { name });
+const radio = (name) => screen.getByLabelText(name);
 
 test("it opens on tomorrow with problems first, and a figure or a search narrows the list", async () => {
 	await open();
@@ -104,7 +104,9 @@ test.each([false, true])(
 test("cover offers confirmed reserves first and hands over the freed van", async () => {
 	const client = await open({ role: "dispatcher" });
 	await press(button("Cover for Cy"));
-	const offered = screen.getAllByRole("button", { name: /^Reserve 10:00–14:00$/ });
+	const offered = screen
+		.getAllByRole("button", { name: /^Reserve 10:00–14:00$/ })
+		.filter((option) => !labelOf(option));
 	expect(offered[0]).toHaveTextContent(/^Eli/);
 	expect(screen.queryByText("Fay")).toBeNull();
 	await press(offered[0]);
