@@ -94,6 +94,12 @@ test("completing leaves the person's details in no table, and their history unna
 	const org = await station.thread("org");
 	const edit = (path, changes) => owner.must("patch", path, changes);
 
+	const form = new FormData();
+	const lines = "transporterId,weekStart,overallScore\nA9XK22QF,2026-12-27,70\nB1,2026-12-27,80";
+	form.append("file", new Blob([lines]));
+	await edit(`/employees/${ben.employeeId}`, { transporterId: "B1" });
+	await owner.must("post", "/scorecards/import", form, { "Idempotency-Key": randomUUID() });
+
 	for (const date of [TODAY, TOMORROW]) await station.schedule(date, zoe);
 	await station.assign(TODAY, zoe, van);
 	const answer = (person, date, body) =>
@@ -131,9 +137,6 @@ test("completing leaves the person's details in no table, and their history unna
 	await owner.create("/guides", { title: "Keys", category: "other", bodyMarkdown: `See ${name}` });
 	const posting = await owner.create("/postings", { title: "Driver", description: "Vans" });
 	await owner.create("/applications", { postingId: posting.id, name, contact: zoe.email });
-	const form = new FormData();
-	form.append("file", new Blob([`fullName,transporterId\n${name},A9XK22QF\n${name},A9XK22QF\n`]));
-	await owner.must("post", "/employees/import", form, { "Idempotency-Key": randomUUID() });
 
 	const localPart = zoe.email.split("@")[0].slice(-8);
 	const traces = new RegExp(

@@ -4,11 +4,18 @@ import { MESSAGE_LENGTH } from "../../../rules/schemas/chat.js";
 import { IconButton } from "../../components/IconButton.js";
 import { useFieldStyles } from "../../components/Input.js";
 import { Column, Row } from "../../components/Layout.js";
+import { StationPhoto } from "../../components/photos/StationPhoto.js";
 import { Txt } from "../../components/Txt.js";
-import { space, themedStyles, TOUCH_TARGET, usePalette } from "../../theme/index.js";
+import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../../theme/index.js";
 import { isWeb } from "../../utils/platform.js";
 import { plural } from "../../utils/words.js";
+import { useAttachment } from "./useAttachment.js";
 import { useDraft } from "./useDraft.js";
+
+const CAMERA = { source: "camera", icon: "camera-outline", label: "Take a photo" };
+const LIBRARY = { source: "library", icon: "image-outline", label: "Choose a photo" };
+// A phone's browser offers the camera in its own file dialog.
+const SOURCES = isWeb ? [LIBRARY] : [CAMERA, LIBRARY];
 
 export function Composer({ threadId, onSend }) {
 	const styles = useStyles();
@@ -16,13 +23,15 @@ export function Composer({ threadId, onSend }) {
 	const colors = usePalette();
 	const [draft, setDraft] = useDraft(threadId);
 	const [focused, setFocused] = useState(false);
+	const { photoId, attach, remove, handOver, busy, notice } = useAttachment();
 	const text = draft.trim();
 	const excess = text.length - MESSAGE_LENGTH;
-	const canSend = text.length > 0 && excess <= 0;
+	const canSend = Boolean(text || photoId) && excess <= 0 && !busy;
 
 	function send() {
 		if (!canSend) return;
-		onSend({ text });
+		onSend({ text, photoId });
+		handOver();
 		setDraft("");
 	}
 
@@ -40,7 +49,24 @@ export function Composer({ threadId, onSend }) {
 					{`A message holds ${plural(MESSAGE_LENGTH, "character")}. Remove ${plural(excess, "character")}.`}
 				</Txt>
 			)}
-			<Row style={styles.controls}>
+			{notice}
+			{photoId && (
+				<Row>
+					<StationPhoto thumb photoId={photoId} label="Photo to send" style={styles.photo} />
+					<IconButton icon="close" label="Remove photo" onPress={remove} />
+				</Row>
+			)}
+			<Row gap="xs" style={styles.controls}>
+				{SOURCES.map(({ source, ...look }) => (
+					<IconButton
+						key={source}
+						variant="quiet"
+						tone="blue"
+						disabled={busy}
+						onPress={() => attach(source)}
+						{...look}
+					/>
+				))}
 				<View
 					style={[field.box, styles.box, focused && field.focused, excess > 0 && field.invalid]}
 				>
@@ -77,6 +103,7 @@ const useStyles = themedStyles((colors) => ({
 		borderTopWidth: 1,
 		borderColor: colors.hairline,
 	},
+	photo: { width: 72, height: 72, borderRadius: radius.tile, backgroundColor: colors.inset },
 	controls: { alignItems: "flex-end" },
 	box: { flex: 1, minHeight: TOUCH_TARGET },
 	// A phone's text box grows with its text by itself; a browser's must be told to.

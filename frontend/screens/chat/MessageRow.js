@@ -6,7 +6,8 @@ import { Column, Row } from "../../components/Layout.js";
 import { Txt } from "../../components/Txt.js";
 import { radius, space, themedStyles } from "../../theme/index.js";
 import { DeliveryState } from "./DeliveryState.js";
-import { isSent } from "./timeline.js";
+import { MessagePhoto } from "./MessagePhoto.js";
+import { gistOf, isSent } from "./timeline.js";
 
 const AVATAR = 30;
 
@@ -23,22 +24,29 @@ function StationNotice({ message, time }) {
 	);
 }
 
-function Bubble({ message, isOwn }) {
+function Bubble({ message, sender, isOwn }) {
 	const styles = useStyles();
+	const hasPhoto = Boolean(message.photoUrl ?? message.photoId);
+	const tone = isOwn ? "onFill" : message.text ? "text" : "quiet";
 	return (
-		<View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>
-			<Txt selectable tone={isOwn ? "onFill" : "text"}>
-				{message.text}
-			</Txt>
-		</View>
+		<>
+			{hasPhoto && <MessagePhoto message={message} label={`Photo from ${sender}`} />}
+			{Boolean(message.text || !hasPhoto) && (
+				<View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>
+					<Txt selectable tone={tone}>
+						{gistOf(message)}
+					</Txt>
+				</View>
+			)}
+		</>
 	);
 }
 
-function OwnMessage({ message, time }) {
+function OwnMessage({ message, sender, time }) {
 	const styles = useStyles();
 	return (
 		<Column gap="xxs" style={styles.own}>
-			<Bubble isOwn message={message} />
+			<Bubble isOwn message={message} sender={sender} />
 			<Row gap="xs" style={styles.state}>
 				{isSent(message) && <Txt variant="caption">{time}</Txt>}
 				<DeliveryState message={message} />
@@ -59,7 +67,7 @@ function OtherMessage({ message, sender, time, opensRun }) {
 						<Txt variant="caption">{time}</Txt>
 					</Row>
 				)}
-				<Bubble message={message} />
+				<Bubble message={message} sender={sender} />
 			</Column>
 		</Row>
 	);

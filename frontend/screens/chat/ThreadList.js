@@ -16,6 +16,7 @@ import {
 } from "../../store/hooks.js";
 import { clockTime, dayAndMonth } from "../../utils/dates.js";
 import { listThreads } from "./threadOrder.js";
+import { gistOf } from "./timeline.js";
 import { useChatNames } from "./useChatNames.js";
 import { useUnreadByThread } from "./useUnread.js";
 
@@ -36,7 +37,7 @@ export function ThreadList({ currentId, onOpen }) {
 
 	function previewOf({ kind, last }) {
 		if (!last) return "No recent messages";
-		const words = last.text.slice(0, 120) || "Photo";
+		const words = gistOf(last).slice(0, 120);
 		if (last.senderId === viewerId) return `You: ${words}`;
 		return last.senderId && kind !== "direct" ? `${nameOf(last.senderId)}: ${words}` : words;
 	}

@@ -5,6 +5,10 @@ const SAME_BREATH = 5 * MINUTE;
 // The server has a message once it carries a version, even if the acknowledgement was lost.
 export const isSent = (message) => message.version !== undefined;
 
+// A deletion can leave a message with neither words nor photo.
+export const gistOf = ({ text, photoUrl, photoId }) =>
+	text || (photoUrl || photoId ? "Photo" : "This message was erased.");
+
 // Unsent messages stay at the foot of the thread, since that is where they will land.
 export function newestFirst(a, b) {
 	if (isSent(a) !== isSent(b)) return isSent(a) ? 1 : -1;

@@ -1,1 +1,14 @@
-export const screens = [];
+const load = () => import("./SearchScreen.js");
+
+export const screens = [
+	{
+		name: "Search",
+		path: "search",
+		title: "Search",
+		ability: "search.open",
+		load,
+		menu: { label: "Search", icon: "search", group: "Operations", order: 55 },
+	},
+	// Behind the magnifier in Chat, which is a driver's way in.
+	{ name: "ChatSearch", path: "chat-search", title: "Search", ability: "search.use", load },
+];

@@ -1,0 +1,69 @@
+import { Button } from "../../components/Button.js";
+import { InnerPage } from "../../components/InnerPage.js";
+import { Row } from "../../components/Layout.js";
+import { Panel } from "../../components/Panel.js";
+import { StatusChip } from "../../components/StatusChip.js";
+import { SyncMark } from "../../components/SyncMark.js";
+import { Txt } from "../../components/Txt.js";
+import { useConfirm } from "../../context/ConfirmContext.js";
+import { useNotify } from "../../context/NotifyContext.js";
+import { useAbilities, useClient, useOrganisation, useRecord } from "../../store/hooks.js";
+import { deleting } from "../../store/writes.js";
+import { dateAndTime } from "../../utils/dates.js";
+import { CATEGORIES } from "./categories.js";
+import { GuideText } from "./GuideText.js";
+import { MissingGuide } from "./MissingGuide.js";
+
+export function GuideScreen({ route: { params }, navigation }) {
+	const client = useClient();
+	const confirm = useConfirm();
+	const notify = useNotify();
+	const can = useAbilities();
+	const { timeZone } = useOrganisation();
+	const guide = useRecord("guides", params.id);
+	if (!guide) return <MissingGuide />;
+	const { id, title } = guide;
+
+	async function remove() {
+		const question = { title: `Delete “${title}”?`, text: "It goes for everyone, for good." };
+		if (!(await confirm({ ...question, confirmLabel: "Delete guide", destructive: true }))) return;
+		const label = `Delete the guide “${title}”`;
+		client.write(deleting({ label, kind: "guides", path: "/guides", id }));
+		notify("Guide deleted");
+		navigation.navigate("Guides");
+	}
+
+	return (
+		<InnerPage title="Guide">
+			<Txt variant="title" level={2}>
+				{title}
+			</Txt>
+			<Row wrap>
+				<StatusChip {...CATEGORIES[guide.category]} />
+				<Txt variant="caption">{`Updated ${dateAndTime(guide.updatedAt, timeZone)}`}</Txt>
+				<SyncMark row={guide} />
+			</Row>
+			{can("guides.edit") && (
+				<Row>
+					<Button
+						small
+						variant="outlined"
+						icon="create-outline"
+						label="Edit"
+						onPress={() => navigation.navigate("GuideForm", { id })}
+					/>
+					<Button
+						small
+						variant="destructive"
+						icon="trash-outline"
+						label="Delete"
+						onPress={remove}
+					/>
+				</Row>
+			)}
+			<Panel>
+				<GuideText markdown={guide.bodyMarkdown} />
+			</Panel>
+		</InnerPage>
+	);
+}

@@ -1,0 +1,87 @@
+import { memo, useMemo } from "react";
+import { Linking, Platform, Text, View } from "react-native";
+import Markdown, { MarkdownIt } from "react-native-markdown-display";
+import { radius, space, type, usePalette } from "../../theme/index.js";
+import { isWeb } from "../../utils/platform.js";
+
+// Raw HTML stays text, as does any other kind of link. With no image rule nothing is ever fetched:
+// an image is left as a link to itself.
+const parser = MarkdownIt({ html: false, typographer: true }).disable("image");
+parser.validateLink = (address) => /^(https?:\/\/|mailto:|tel:)/i.test(address);
+
+const linkProps = (href) =>
+	isWeb
+		? { href, hrefAttrs: { target: "_blank", rel: "noopener noreferrer" } }
+		: { onPress: () => Linking.openURL(href).catch(() => {}) };
+
+// The page's header and the guide's title hold levels 1 and 2.
+const headingRule = (depth) =>
+	function renderHeading(node, children) {
+		return (
+			<View
+				key={node.key}
+				accessible
+				role="heading"
+				aria-level={Math.min(depth + 2, 6)}
+				style={{ marginTop: node.index > 0 ? space.sm : 0 }}
+			>
+				{children}
+			</View>
+		);
+	};
+
+const DEPTHS = [1, 2, 3, 4, 5, 6];
+
+const rules = {
+	...Object.fromEntries(DEPTHS.map((depth) => [`heading${depth}`, headingRule(depth)])),
+	link: (node, children, _parents, styles) => (
+		<Text key={node.key} role="link" style={styles.link} {...linkProps(node.attributes.href)}>
+			{children}
+		</Text>
+	),
+};
+
+function lookOf(colors) {
+	const headings = [type.figure, type.heading];
+	const code = {
+		fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
+		fontSize: 14,
+		backgroundColor: colors.inset,
+		borderColor: colors.hairline,
+		borderRadius: radius.tile,
+	};
+	return {
+		body: { fontSize: 16, lineHeight: 24, color: colors.text, gap: space.sm },
+		...Object.fromEntries(
+			DEPTHS.map((depth) => [`heading${depth}`, headings[depth - 1] ?? type.strong]),
+		),
+		paragraph: { marginTop: 0, marginBottom: 0 },
+		list_item: { marginVertical: space.xxs },
+		link: { color: colors.tones.blue.ink },
+		hr: { backgroundColor: colors.tones.neutral.edge },
+		blockquote: {
+			gap: space.sm,
+			marginLeft: 0,
+			paddingHorizontal: space.md,
+			paddingVertical: space.sm,
+			backgroundColor: colors.tones.amber.tint,
+			borderColor: colors.tones.amber.ink,
+		},
+		code_inline: { ...code, padding: 0, borderWidth: 0 },
+		code_block: code,
+		fence: code,
+		table: { borderWidth: 0 },
+		tr: { borderColor: colors.tones.neutral.edge },
+		th: { fontWeight: "700" },
+	};
+}
+
+export const GuideText = memo(function GuideText({ markdown }) {
+	const colors = usePalette();
+	const look = useMemo(() => lookOf(colors), [colors]);
+	return (
+		<Markdown markdownit={parser} rules={rules} style={look}>
+			{markdown}
+		</Markdown>
+	);
+});
