@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StackActions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useContext } from "react";
+import { useContext, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../components/IconButton.js";
 import { space, type, useIsWide, usePalette } from "../theme/index.js";
@@ -31,12 +31,25 @@ function routerReaching(menuScreens) {
 			const opensMenuScreen =
 				["NAVIGATE", "PUSH", "REPLACE", "POP_TO"].includes(action.type) &&
 				menuScreens.some((screen) => screen.name === name);
-			const routed = opensMenuScreen
-				? StackActions.popTo(MENU_ROUTE, { screen: name, params })
-				: action;
+			const target = { screen: name, params };
+			const menuParams = isWeb && state.index > 0 ? { thenOpen: target } : target;
+			const routed = opensMenuScreen ? StackActions.popTo(MENU_ROUTE, menuParams) : action;
 			return router.getStateForAction(state, routed, options);
 		},
 	});
+}
+
+// The browser's history keeps old states, so going back must not open their targets again.
+const opened = new WeakSet();
+
+// Closing inner screens and changing the menu screen in one step would overwrite a page of the
+// browser's history. So there the second step waits until the first is recorded.
+function useSecondStep(target, navigation) {
+	useEffect(() => {
+		if (!target || opened.has(target)) return;
+		opened.add(target);
+		setTimeout(() => navigation.navigate(target.screen, target.params));
+	}, [target, navigation]);
 }
 
 function MenuTabs() {
@@ -55,6 +68,7 @@ function MenuTabs() {
 function Shell({ state, navigation, children }) {
 	const { top } = useContext(MenuContext);
 	const isWide = useIsWide();
+	useSecondStep(state.routes[0].params?.thenOpen, navigation);
 	return (
 		<View style={styles.shell}>
 			{isWide && top.length > 0 && <Sidebar state={state} navigation={navigation} />}

@@ -1,11 +1,10 @@
 import { StatusChip } from "../../components/StatusChip.js";
+import { ANSWER_LOOKS } from "../dayBoard/wording.js";
 
 const LOOKS = {
+	...ANSWER_LOOKS,
+	pending: { ...ANSWER_LOOKS.pending, label: "Answer needed" },
 	upcoming: { label: "Not open yet", icon: "time-outline", tone: "neutral" },
-	pending: { label: "Answer needed", icon: "time", tone: "amber" },
-	confirmed: { label: "Confirmed", icon: "checkmark-circle", tone: "green" },
-	declined: { label: "Declined", icon: "close-circle", tone: "red" },
-	noResponse: { label: "No response", icon: "help-circle", tone: "neutral" },
 };
 
 export function OwnStatusChip({ day: { status, phase } }) {

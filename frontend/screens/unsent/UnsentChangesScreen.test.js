@@ -3,7 +3,7 @@ import { RequestError } from "../../services/http.js";
 import { renderScreen, settle } from "../../testing/renderScreen.js";
 import { stationClient } from "../../testing/stationClient.js";
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole("button", { name }));
 const write = (client) =>
 	act(async () =>
 		client.write({ label: "Confirm Friday", request: { method: "put", path: "/x" } }),
