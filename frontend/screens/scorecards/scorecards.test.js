@@ -48,6 +48,7 @@ describe("editing a scorecard offline", () => {
 		const client = await managerWith({ scorecards: [anas] });
 		await renderScreen("Scorecard", { client, params: { id: anas.id } });
 		fireEvent.press(await screen.findByRole("button", { name: "Edit" }));
+		await settle();
 		const save = async (score) => {
 			fireEvent.changeText(await screen.findByLabelText("Overall score"), score);
 			fireEvent.press(screen.getByRole("button", { name: "Save scorecard" }));
@@ -72,6 +73,7 @@ describe("a driver", () => {
 		expect(await screen.findByText("97.5%")).toBeTruthy();
 		expect(screen.getByText("Score 91")).toBeTruthy();
 		fireEvent.press(screen.getByText("1 day left"));
+		await settle();
 		expect(await screen.findByText("The buckle sensor was faulty")).toBeTruthy();
 		expect(screen.queryByRole("radio")).toBeNull();
 		expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
