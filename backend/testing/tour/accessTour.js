@@ -12,10 +12,14 @@ export async function furnish(world) {
 	const { markers, marker, colleague } = world;
 	const { code } = await invite(world, `${marker("an invite's email", MANAGING)}@example.com`);
 	markers.push(
-		{ text: code, label: "an invite's code", seers: [] },
-		{ text: (await resetCodeFor(world, colleague)).code, label: "a reset code", seers: [] },
+		{ text: code.toLowerCase(), label: "an invite's code", seers: [] },
+		{
+			text: (await resetCodeFor(world, colleague)).code.toLowerCase(),
+			label: "a reset code",
+			seers: [],
+		},
 		{ text: colleague.email, label: "a sign-in email", seers: [...MANAGING, "colleague"] },
-		{ text: colleague.token, label: "a session's token", seers: [] },
+		{ text: colleague.token.toLowerCase(), label: "a session's token", seers: [] },
 		{ text: "$2b$", label: "a password's hash", seers: [] },
 		{ text: (await world.owner.list("/access-log"))[0].id, label: "the log", seers: MANAGING },
 	);

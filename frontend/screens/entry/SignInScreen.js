@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { Linking } from "react-native";
-import { phoneAppLink } from "../../../rules/accessLinks.js";
+import { phoneAppLink, readLinkFragment } from "../../../rules/accessLinks.js";
 import { Button } from "../../components/Button.js";
 import { EntryPage } from "../../components/EntryPage.js";
 import { Notice } from "../../components/Notice.js";
+import { useLinkFragment } from "../../navigation/useLinkFragment";
 import { allowsPlainHttp } from "../../services/device/serverAddress";
 import { useSession } from "../../store/hooks.js";
 import { useIsWide } from "../../theme/index.js";
@@ -12,13 +13,13 @@ import { LinkedServerQuestion } from "./LinkedServerQuestion.js";
 import { ServerForm } from "./ServerForm.js";
 import { serverOrigin } from "./serverOrigin.js";
 import { SignInForms } from "./SignInForms.js";
-import { useAccessLink } from "./useAccessLink.js";
 import { useEntrance } from "./useEntrance.js";
 
 export function SignInScreen({ navigation }) {
 	const { server, endedByServer } = useSession();
 	const { canCreate, hasOrganisation } = useEntrance();
-	const [link, finishLink] = useAccessLink();
+	const [fragment, finishLink] = useLinkFragment();
+	const link = readLinkFragment(fragment);
 	const [isChangingServer, setIsChangingServer] = useState(false);
 	const isWide = useIsWide();
 

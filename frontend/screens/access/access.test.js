@@ -1,0 +1,111 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderScreen } from "../../testing/renderScreen.js";
+import { stationClient } from "../../testing/stationClient.js";
+import { slipsCsv, slipSheet } from "./slips.js";
+
+const now = "2027-01-14T23:00:00Z";
+const CODE = "K7QM-2XWD-9HRT";
+
+const person = (id, more) => ({
+	id,
+	fullName: id,
+	role: "driver",
+	status: "active",
+	email: null,
+	...more,
+});
+const account = (id, more) => ({
+	id: `user-${id}`,
+	employeeId: id,
+	role: "driver",
+	active: true,
+	...more,
+});
+const invite = (id, expiresAt) => ({
+	id: `invite-${id}`,
+	employeeId: id,
+	role: "driver",
+	email: `${id}@example.com`,
+	expiresAt,
+});
+
+const records = {
+	employees: [
+		...["Ana", "Ben", "Cal", "Dee", "Eli"].map((name) => person(name)),
+		person("Fay", { status: "terminated" }),
+		person("Gus", { role: "owner" }),
+	],
+	users: [account("Ana"), account("Ben", { active: false }), account("Gus", { role: "owner" })],
+	invites: [invite("Cal", "2027-01-20T00:00:00.000Z"), invite("Dee", "2027-01-14T22:00:00.000Z")],
+};
+
+async function open(name, { params, answer, role = "manager" } = {}) {
+	const client = await stationClient({ role, records, now, answer });
+	await renderScreen(name, { client, params });
+	return client;
+}
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+test("People shows each person's state, and filters by it", async () => {
+	await open("People");
+	const states = {
+		Ana: "Active",
+		Ben: "Disabled",
+		Cal: "Invited",
+		Dee: "Expired",
+		Eli: "No account",
+	};
+	for (const [name, state] of Object.entries(states)) {
+		expect(await screen.findByRole("button", { name: new RegExp(name) })).toHaveTextContent(
+			new RegExp(state),
+		);
+	}
+	expect(screen.queryByText("Fay")).toBeNull();
+	fireEvent.press(screen.getByRole("radio", { name: /Terminated/ }));
+	expect(screen.getByText("Fay")).toBeTruthy();
+	expect(screen.queryByText("Ana")).toBeNull();
+});
+
+test("a manager is offered nothing on an owner", async () => {
+	await open("PersonAccess", { params: { id: "Gus" } });
+	await screen.findByText(/Only an owner can change/);
+	expect(screen.queryByText("Disable access")).toBeNull();
+});
+
+test("an access change with no connection says so, and is not queued", async () => {
+	const client = await open("PersonAccess", { params: { id: "Ana" } });
+	await press(/Disable access/);
+	await press("Disable");
+	await screen.findByText(/This needs a connection/);
+	expect(client.store.getState().outbox).toEqual([]);
+});
+
+test("an invite shows its code and a QR code, and a manager cannot offer their own role", async () => {
+	const answer = ({ body }) => ({ item: { ...invite("Eli", now), ...body, code: CODE } });
+	await open("InviteStaff", { answer });
+	expect(screen.queryByRole("radio", { name: "Operations manager" })).toBeNull();
+	fireEvent.changeText(screen.getByLabelText("Email"), "eli@example.com");
+	await press("Create invite");
+	await screen.findByText(CODE);
+	expect(screen.getByLabelText("QR code of the link")).toBeTruthy();
+});
+
+test("Settings shows a driver their profile and no station settings, and signs out", async () => {
+	await open("Settings", { role: "driver" });
+	await screen.findByText("viewer@example.com");
+	expect(screen.queryByText("Station settings")).toBeNull();
+	await press("Sign out");
+	await screen.findByRole("button", { name: "Sign in" });
+});
+
+test("a name stays text on a slip and in a spreadsheet", () => {
+	const slip = {
+		purpose: "invite",
+		fullName: "=<b>Ana</b>",
+		code: CODE,
+		link: "https://a.example",
+	};
+	expect(slipSheet([slip])).toContain("=&lt;b&gt;Ana");
+	expect(slipsCsv([slip])).toContain(`"'=<b>Ana</b>"`);
+});

@@ -1,0 +1,2 @@
+export { CodeSheet } from "./CodeSheet.js";
+export { SlipsSheet } from "./SlipsSheet.js";
