@@ -1,5 +1,8 @@
 // Every stated limit, against a server whose heap is too small to hold what is refused.
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
 import { test } from "node:test";
 import { gzipSync } from "node:zlib";
 import { say, scratchHost, smallPhoto, workAnEvening } from "./testing/hosting.js";
@@ -31,6 +34,14 @@ test("input past a limit is refused by name, under a memory cap", async (t) => {
 		});
 		return { status: answer.status, body: await answer.json() };
 	}
+	// Announces a gigabyte, and sends none of it.
+	async function announce(path) {
+		const headers = { Authorization: `Bearer ${owner.token}`, "Content-Length": 1024 * MEGABYTE };
+		const begun = request(server.url + path, { method: "POST", headers });
+		begun.flushHeaders();
+		const [answer] = await once(begun, "response");
+		return { status: answer.statusCode, body: await json(answer).finally(() => begun.destroy()) };
+	}
 	const guide = (size) =>
 		owner.post("/guides", { title: "Long", category: "other", bodyMarkdown: "x".repeat(size) });
 	const importPeople = (bytes) => owner.upload("/employees/import", bytes);
@@ -38,6 +49,8 @@ test("input past a limit is refused by name, under a memory cap", async (t) => {
 	const refusals = [
 		[413, /1 MB/, () => guide(MEGABYTE)],
 		[413, /1 MB/, () => postCompressed(Buffer.alloc(200 * MEGABYTE, " "))],
+		[413, /1 MB/, () => announce("/guides")],
+		[413, /10 MB/, () => announce("/media")],
 		[413, /200 KB/, () => guide(200 * 1024 + 1)],
 		[400, /4,000/, () => say(owner, thread, "x".repeat(4001))],
 		[413, /10 MB/, () => owner.upload("/media", Buffer.alloc(10 * MEGABYTE + 1))],
