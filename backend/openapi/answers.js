@@ -125,7 +125,7 @@ const OWN_FIELDS = {
 	"post /media": { url: string },
 	"post /employees/import": importReport,
 	"post /vehicles/import": importReport,
-	"post /scorecards/import": importReport,
+	"post /scorecards/import": { ...importReport, weeks: listOf({}), existingWeeks: listOf({}) },
 	"get /leaderboard": {
 		...pageOf(object({ employeeId: string, fullName: string, rank: integer, value: number })),
 		weekStart: orNull(string),
