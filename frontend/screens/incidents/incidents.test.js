@@ -73,6 +73,8 @@ test("the form suggests last night's driver, shows old damage, and saves once", 
 	const save = screen.getByRole("button", { name: "Save incident" });
 	fireEvent.press(save);
 	fireEvent.press(save);
+	await settle();
+	await settle();
 	await screen.findByText("Timeline");
 
 	const [create, ...rest] = outbox();
