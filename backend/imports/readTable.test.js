@@ -141,6 +141,7 @@ describe("reading a workbook", () => {
 
 	it("refuses one that unpacks past the limit, whatever size it declares", async () => {
 		const bytes = workbook({ A: " ".repeat(51 * 1024 * 1024) });
+		await refuses(bytes, 413, /50 MB/);
 		const sizeField = bytes.indexOf("xl/worksheets/sheet0.xml") - 8;
 		bytes.writeUInt32LE(100, sizeField);
 		await refuses(bytes, 413, /50 MB/);

@@ -5,21 +5,24 @@ import { MOST_UNPACKED_MEGABYTES } from "./limits.js";
 // Deflate expands about a thousand times at most, so one step cannot overshoot the limit by much.
 const STEP = 2048;
 
-// A zip's wanted parts, by path. Bytes are counted as they come out: declared sizes may lie.
+function requireWithinLimit(size) {
+	if (size > MOST_UNPACKED_MEGABYTES * 1024 * 1024) {
+		throw tooLarge(`Unpacked, the workbook is over the limit of ${MOST_UNPACKED_MEGABYTES} MB.`);
+	}
+}
+
+// A zip's wanted parts, by path. Bytes are also counted as they come out: declared sizes may lie.
 export function unpack(bytes, isWanted) {
 	const parts = new Map();
 	let unpacked = 0;
 	const zip = new Unzip((part) => {
 		if (!isWanted(part.name)) return;
+		requireWithinLimit(part.originalSize);
 		const chunks = [];
 		part.ondata = (error, chunk, isLast) => {
 			if (error) throw error;
 			unpacked += chunk.length;
-			if (unpacked > MOST_UNPACKED_MEGABYTES * 1024 * 1024) {
-				throw tooLarge(
-					`Unpacked, the workbook is over the limit of ${MOST_UNPACKED_MEGABYTES} MB.`,
-				);
-			}
+			requireWithinLimit(unpacked);
 			chunks.push(chunk);
 			if (isLast) parts.set(part.name, Buffer.concat(chunks.splice(0)).toString());
 		};
