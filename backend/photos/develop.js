@@ -1,14 +1,16 @@
 // Turns an uploaded JPEG into what is stored: upright, in sRGB, with no metadata, in two sizes.
-import { invalid, wrongKindOfFile } from "../utils/errors.js";
+import { invalid, Refusal, wrongKindOfFile } from "../utils/errors.js";
 import { takeTurns } from "./turns.js";
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const MOST_MEGAPIXELS = 100;
+const MOST_WAITING_BYTES = 256 * 2 ** 20;
 const LONGEST_SIDES = { full: 2000, thumb: 400 };
 
 // Half of Node's four worker threads stay free for password checks, compression and the disk.
 const inTurn = takeTurns(2);
 
+let waitingBytes = 0;
 let loading;
 
 // Loaded with the first photo, since the library takes memory that an evening may never need.
@@ -29,8 +31,7 @@ const shrink = (image, side) =>
 		.jpeg({ quality: 82 })
 		.toBuffer();
 
-// Gives { full, thumb }.
-export async function developPhoto(bytes) {
+async function develop(bytes) {
 	// Checked here so that no decoder but JPEG's ever sees an upload.
 	if (!bytes.subarray(0, JPEG_START.length).equals(JPEG_START)) {
 		throw wrongKindOfFile("That file is not a JPEG. Photos must be JPEG, whatever their name.");
@@ -45,4 +46,13 @@ export async function developPhoto(bytes) {
 		const full = await shrink(image.autoOrient(), LONGEST_SIDES.full).catch(refuseAsDamaged);
 		return { full, thumb: await shrink(sharp(full), LONGEST_SIDES.thumb) };
 	});
+}
+
+// Gives { full, thumb }. Uploads wait their turn in memory, so only so many may wait.
+export async function developPhoto(bytes) {
+	if (waitingBytes + bytes.length > MOST_WAITING_BYTES) {
+		throw new Refusal(429, "tooOften", "The server is busy with other photos. Try again shortly.");
+	}
+	waitingBytes += bytes.length;
+	return develop(bytes).finally(() => (waitingBytes -= bytes.length));
 }

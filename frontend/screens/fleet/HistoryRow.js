@@ -1,21 +1,26 @@
 import { memo } from "react";
+import { dateIn } from "../../../rules/dates.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Txt } from "../../components/Txt.js";
-import { dateAndTime } from "../../utils/dates.js";
+import { dateAndTime, relativeDate } from "../../utils/dates.js";
 import { IncidentRow } from "../incidents/IncidentRow.js";
 import { holdingSpan } from "../incidents/incidentWords.js";
 import { statusChangeTitle } from "./vanHistory.js";
 import { VAN_STATUSES } from "./vanStatuses.js";
 
-export const HistoryRow = memo(function HistoryRow({ kind, record, names }) {
+export const HistoryRow = memo(function HistoryRow({ kind, record, shifts, since, names }) {
 	if (kind === "incident") return <IncidentRow incident={record} names={names} />;
 	if (kind === "driver") {
+		const dayOf = (at) => relativeDate(dateIn(names.zone, Date.parse(at)), names.today);
+		const span = shifts
+			? `${shifts} shifts, ${dayOf(since)} – ${dayOf(record.heldFrom)}`
+			: holdingSpan(record, names);
 		return (
 			<ListRow
 				icon="key"
 				tone="neutral"
 				title={names.person(record.employeeId)}
-				caption={`Had the keys · ${holdingSpan(record, names)}`}
+				caption={`Had the keys · ${span}`}
 			/>
 		);
 	}

@@ -23,12 +23,14 @@ import { AbsentPage } from "./AbsentPage.js";
 import { HistoryRow } from "./HistoryRow.js";
 import { useStatusChange } from "./useStatusChange.js";
 import { useVanHistory } from "./useVanHistory.js";
+import { foldRuns } from "./vanHistory.js";
 import { printVanHistory } from "./vanReport.js";
 import { VAN_STATUSES } from "./vanStatuses.js";
 
 const PILLS = { all: "All", incident: "Incidents", driver: "Drivers", status: "Status" };
 
-const under = (entries, pill) => entries.filter(({ kind }) => pill === "all" || kind === pill);
+const under = (entries, pill) =>
+	pill === "all" ? foldRuns(entries) : entries.filter(({ kind }) => kind === pill);
 
 function Summary({ van, incidents, onChangeStatus }) {
 	const open = incidents.filter(({ status }) => status === "open");
@@ -67,10 +69,7 @@ function VanPage({ van, navigation }) {
 	const { changeStatus, sheets } = useStatusChange();
 	const [shown, setShown] = useState("all");
 	const rows = useMemo(() => under(entries, shown), [entries, shown]);
-	const renderRow = useCallback(
-		({ kind, record }) => <HistoryRow kind={kind} record={record} names={names} />,
-		[names],
-	);
+	const renderRow = useCallback((entry) => <HistoryRow {...entry} names={names} />, [names]);
 	const isWhole = !loading && !error;
 	const pills = Object.entries(PILLS).map(([value, label]) => ({
 		value,

@@ -17,6 +17,23 @@ export const vanHistory = ({ incidents, statusChanges, holdings }, now) =>
 		),
 	].sort((a, b) => compareText(b.at, a.at) || (b.record.version ?? 0) - (a.record.version ?? 0));
 
+// Joins one driver's unbroken run of shifts into its latest entry, which gains `shifts` and
+// `since`, so that a month with the usual driver does not bury the incidents around it.
+export function foldRuns(entries) {
+	const folded = [];
+	for (const entry of entries) {
+		const last = folded.at(-1);
+		const continues =
+			entry.kind === "driver" &&
+			last?.kind === "driver" &&
+			last.record.employeeId === entry.record.employeeId;
+		if (continues)
+			folded[folded.length - 1] = { ...last, shifts: (last.shifts ?? 1) + 1, since: entry.at };
+		else folded.push(entry);
+	}
+	return folded;
+}
+
 export function statusChangeTitle({ from, to }) {
 	if (!from) return to === "active" ? "Joined the fleet" : `Joined the fleet, ${to}`;
 	return to === "active" ? "Returned to service" : VAN_STATUSES[to].label;

@@ -7,7 +7,7 @@ import { Section } from "../../components/Section.js";
 import { usePeopleOptions } from "./choices.js";
 import { holdingSpan } from "./incidentWords.js";
 
-const MOST_LISTED = 4;
+const MOST_LISTED = 3;
 
 function choicesOf({ holders, holder, value, names }) {
 	const latestOfEach = holders.filter(

@@ -69,6 +69,7 @@ export function IncidentForm({ edited, vehicleId, photoUrl }) {
 					<TimeField grow form={form} name="time" label="Time" />
 				</Row>
 			</Panel>
+			<DriverChoice {...driver} names={names} />
 			<KnownIncidents incidents={known} names={names} />
 			<Panel>
 				<ChoiceField form={form} name="type" label="Type" options={optionsOf(TYPE_LOOKS)} />
@@ -97,7 +98,6 @@ export function IncidentForm({ edited, vehicleId, photoUrl }) {
 					</Panel>
 				</Section>
 			)}
-			<DriverChoice {...driver} names={names} />
 		</InnerPage>
 	);
 }

@@ -1,20 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon.js";
-import { Row } from "../../components/Layout.js";
+import { Column, Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { StatusChip } from "../../components/StatusChip.js";
+import { Touchable } from "../../components/Touchable.js";
 import { Txt } from "../../components/Txt.js";
 import { space } from "../../theme/index.js";
 import { dateAndTime } from "../../utils/dates.js";
 import { plural } from "../../utils/words.js";
 import { incidentTitle, SEVERITY_LOOKS, STATUS_LOOKS, TYPE_LOOKS } from "./incidentWords.js";
 
-function Fact({ icon, tone = "quiet", text }) {
+function Fact({ icon, tone = "quiet", text, shrinks }) {
 	return (
-		<Row gap="xs" style={styles.fact}>
+		<Row gap="xs" style={shrinks && styles.shrinking}>
 			<Icon name={icon} tone={tone} size={13} />
-			<Txt variant="caption" tone={tone} numberOfLines={1} style={styles.fact}>
+			<Txt variant="caption" tone={tone} numberOfLines={1} style={shrinks && styles.shrinking}>
 				{text}
 			</Txt>
 		</Row>
@@ -26,30 +27,38 @@ export function IncidentRow({ incident, names }) {
 	const { id, type, status, occurredAt, description, employeeId, photoUrls } = incident;
 	const severity = SEVERITY_LOOKS[incident.severity];
 	return (
-		<ListRow
-			row={incident}
-			icon={TYPE_LOOKS[type].icon}
-			tone={status === "open" ? severity.tone : "neutral"}
-			title={incidentTitle(incident, names)}
-			caption={dateAndTime(occurredAt, names.zone, names.today)}
-			trailing={<StatusChip {...STATUS_LOOKS[status]} />}
-			onPress={() => navigation.navigate("Incident", { id })}
-		>
-			<Txt variant="caption" tone="text" numberOfLines={2}>
-				{description}
-			</Txt>
-			<Row wrap style={styles.facts}>
-				<Fact icon={severity.icon} tone={severity.tone} text={severity.label} />
-				<Fact icon="person-outline" text={names.person(employeeId)} />
-				{photoUrls.length > 0 && (
-					<Fact icon="image-outline" text={plural(photoUrls.length, "photo")} />
-				)}
-			</Row>
-		</ListRow>
+		<Touchable onPress={() => navigation.navigate("Incident", { id })}>
+			<ListRow
+				row={incident}
+				icon={TYPE_LOOKS[type].icon}
+				tone={status === "open" ? severity.tone : "neutral"}
+				title={incidentTitle(incident, names)}
+				caption={dateAndTime(occurredAt, names.zone, names.today)}
+				trailing={<StatusChip {...STATUS_LOOKS[status]} />}
+			/>
+			<Column gap="xs" style={styles.details}>
+				<Txt variant="caption" tone="text" numberOfLines={2}>
+					{description}
+				</Txt>
+				<Row gap="md">
+					<Fact icon={severity.icon} tone={severity.tone} text={severity.label} />
+					<Fact shrinks icon="person-outline" text={names.person(employeeId)} />
+					{photoUrls.length > 0 && (
+						<Fact icon="image-outline" text={plural(photoUrls.length, "photo")} />
+					)}
+				</Row>
+			</Column>
+		</Touchable>
 	);
 }
 
 const styles = StyleSheet.create({
-	facts: { marginTop: space.xxs, rowGap: 0 },
-	fact: { flexShrink: 1 },
+	// Lines up with the title, past the icon's tile.
+	details: {
+		paddingLeft: 64,
+		paddingRight: space.lg,
+		paddingBottom: space.md,
+		marginTop: -space.xs,
+	},
+	shrinking: { flexShrink: 1 },
 });

@@ -69,8 +69,8 @@ export function PhotoGrid({
 
 const useStyles = themedStyles((colors) => ({
 	grid: { alignItems: "flex-start" },
-	tile: { width: 102 },
-	small: { width: 64 },
+	tile: { width: "31%", maxWidth: 144 },
+	small: { width: 56 },
 	press: { borderRadius: radius.field, outlineOffset: 2 },
 	photo: { aspectRatio: 1, borderRadius: radius.field, backgroundColor: colors.inset },
 	remove: { position: "absolute", top: 0, right: 0 },

@@ -1,10 +1,10 @@
 import { dateAndTime, clockTime } from "../../utils/dates.js";
 
 export const TYPE_LOOKS = {
-	collision: { label: "Collision", icon: "flash" },
-	damage: { label: "Damage", icon: "hammer" },
-	mechanical: { label: "Mechanical", icon: "cog" },
-	other: { label: "Other", icon: "document-text" },
+	collision: { label: "Collision", noun: "Collision", icon: "flash" },
+	damage: { label: "Damage", noun: "Damage", icon: "hammer" },
+	mechanical: { label: "Mechanical", noun: "Fault", icon: "cog" },
+	other: { label: "Other", noun: "Incident", icon: "document-text" },
 };
 
 export const SEVERITY_LOOKS = {
@@ -75,7 +75,7 @@ export const factsOf = (incident, fields, names) =>
 export const SETTLEMENT_FIELDS = ["outcome", "repairCost", "claimReference"];
 
 export const incidentTitle = ({ type, vehicleId }, names) =>
-	`${TYPE_LOOKS[type].label} on ${names.van(vehicleId)}`;
+	`${TYPE_LOOKS[type].noun} on ${names.van(vehicleId)}`;
 
 export const holdingSpan = ({ heldFrom, heldUntil }, { zone, today }) =>
 	`${dateAndTime(heldFrom, zone, today)}–${clockTime(heldUntil, zone)}`;

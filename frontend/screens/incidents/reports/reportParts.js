@@ -15,9 +15,9 @@ const STYLE = `
 	figcaption { color: ${quiet}; font-size: 9pt; }
 	.outline { width: 190pt; margin-top: 8pt; text-align: center; }
 	.words { white-space: pre-wrap; overflow-wrap: anywhere; }
-	.when { white-space: nowrap; }
+	.when { padding-right: 12pt; white-space: nowrap; }
 	.photos figure { display: inline-block; width: 48%; margin: 0 1% 8pt 0; vertical-align: top; }
-	.photos img { display: block; max-width: 100%; max-height: 72mm; }
+	.photos img { display: block; max-width: 100%; max-height: 66mm; }
 `;
 
 // prettier-ignore
