@@ -37,6 +37,8 @@ test("a driver goes from a bulk invite through a reset to termination, with the 
 	const inviteLink = await copied(desk, button(desk, "Share with Ana Test"));
 	await expectAccessible(desk);
 	await button(desk, "Close").click();
+	await expect(desk.getByText("1 code not printed")).toBeVisible();
+	await agree(desk, "Close anyway");
 
 	const phone = await openDevice({ width: PHONE, path: inviteLink });
 	await expect(field(phone, "Email")).toHaveValue("ana+ops@example.com");
@@ -46,7 +48,7 @@ test("a driver goes from a bulk invite through a reset to termination, with the 
 
 	await button(desk, "Back").click();
 	await expect(button(desk, /Ana Test/)).toContainText("Active");
-	await expect(button(desk, /Ana Test/)).toContainText("Seen Today");
+	await expect(button(desk, /Ana Test/)).toContainText("Seen today");
 	await button(desk, /Ana Test/).click();
 	await button(desk, /Issue a reset code/).click();
 	const resetLink = await copied(desk, button(desk, "Copy link"));

@@ -45,8 +45,7 @@ function PendingInvite({ person, act }) {
 			actions={mayManage(role, person) && actions}
 		>
 			<Txt variant="caption" tone={isExpired ? "amber" : "quiet"}>
-				{roleLabels[invite.role]} · {isExpired ? "Expired" : "Until"}{" "}
-				{stationTime(invite.expiresAt)}
+				{roleLabels[invite.role]} · {stationTime(invite.expiresAt, isExpired ? "Expired" : "Until")}
 			</Txt>
 		</ListRow>
 	);

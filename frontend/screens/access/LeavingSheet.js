@@ -87,6 +87,8 @@ function OpenLeavingSheet({ employeeId, onClose }) {
 		>
 			{preview.answer ? (
 				<Consequences {...preview.answer.item} />
+			) : [403, 409].includes(preview.error?.status) ? (
+				<Notice tone="amber" text={preview.error.message} />
 			) : preview.error ? (
 				<ErrorState title="Cannot terminate now" error={preview.error} onRetry={preview.reload} />
 			) : (

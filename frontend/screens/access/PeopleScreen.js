@@ -78,7 +78,7 @@ export function PeopleScreen({ navigation }) {
 			return (
 				<PersonRow
 					person={person}
-					seen={seenAt && `Seen ${stationTime(seenAt)}`}
+					seen={seenAt && stationTime(seenAt, "Seen")}
 					onPress={() => navigation.navigate("PersonAccess", { id: person.id })}
 				/>
 			);

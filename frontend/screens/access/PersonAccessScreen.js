@@ -26,8 +26,8 @@ function Summary({ person: { employee, user, invite, state } }) {
 			chip={STATE_CHIPS[state]}
 			lines={[
 				(user ?? invite ?? employee).email,
-				seenAt && `Last seen ${stationTime(seenAt)}`,
-				invite && `${roleLabels[invite.role]} invite ${ending} ${stationTime(invite.expiresAt)}`,
+				seenAt && stationTime(seenAt, "Last seen"),
+				invite && stationTime(invite.expiresAt, `${roleLabels[invite.role]} invite ${ending}`),
 			]}
 		/>
 	);

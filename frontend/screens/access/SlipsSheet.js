@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { IconButton } from "../../components/IconButton.js";
@@ -18,24 +19,30 @@ import { LocalOnlyNotice, useHandOff } from "./HandOff.js";
 import { slipMessage, slipsCsv, slipSheet } from "./slips.js";
 import { useSlips } from "./useSlips.js";
 
-const UNSAVED_QUESTION = {
+const unsentQuestion = (count) => ({
 	title: "Close without printing?",
-	text: "These codes cannot be shown again. You would have to make new ones.",
+	text: `${plural(count, "code")} not printed, saved or shared cannot be shown again. You can make new ones.`,
 	confirmLabel: "Close anyway",
 	cancelLabel: "Go back",
 	destructive: true,
-};
+});
 
 // The outcome of inviting everyone.
 export function SlipsSheet({ invites, skipped, onClose }) {
 	const { slips, isLocalOnly } = useSlips("invite", invites);
-	const { attempt, notice, hasHandedOff } = useHandOff();
+	const { attempt, notice } = useHandOff();
 	const employees = useTable("employees");
 	const confirm = useConfirm();
+	const [unsent, setUnsent] = useState(() => invites.map(({ code }) => code));
 	const isEmpty = slips.length === 0;
 
+	async function handOff(some, work) {
+		if (!(await attempt(work))) return;
+		setUnsent((codes) => codes.filter((code) => !some.some((slip) => slip.code === code)));
+	}
+
 	async function close() {
-		if (isEmpty || hasHandedOff || (await confirm(UNSAVED_QUESTION))) onClose();
+		if (unsent.length === 0 || (await confirm(unsentQuestion(unsent.length)))) onClose();
 	}
 
 	const save = () =>
@@ -44,13 +51,13 @@ export function SlipsSheet({ invites, skipped, onClose }) {
 		<ListRow
 			avatar={slip.fullName}
 			title={slip.fullName}
-			caption={slip.code}
+			caption={unsent.includes(slip.code) ? slip.code : `${slip.code} · handed out`}
 			actions={
 				<IconButton
 					icon="share-outline"
 					variant="quiet"
 					label={`Share with ${slip.fullName}`}
-					onPress={() => attempt(() => shareText(slipMessage(slip)))}
+					onPress={() => handOff([slip], () => shareText(slipMessage(slip)))}
 				/>
 			}
 		/>
@@ -71,14 +78,14 @@ export function SlipsSheet({ invites, skipped, onClose }) {
 							label="Save as CSV"
 							disabled={isEmpty}
 							style={styles.action}
-							onPress={() => attempt(save)}
+							onPress={() => handOff(slips, save)}
 						/>
 						<Button
 							icon="print-outline"
 							label="Print slips"
 							disabled={isEmpty}
 							style={styles.action}
-							onPress={() => attempt(() => printPage(slipSheet(slips)))}
+							onPress={() => handOff(slips, () => printPage(slipSheet(slips)))}
 						/>
 					</Row>
 				</>

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { renderScreen } from "../../testing/renderScreen.js";
+import { renderScreen, settle } from "../../testing/renderScreen.js";
 import { stationClient } from "../../testing/stationClient.js";
 import { slipsCsv, slipSheet } from "./slips.js";
 
@@ -45,7 +45,10 @@ async function open(name, { params, answer, role = "manager" } = {}) {
 	return client;
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function press(name) {
+	fireEvent.press(await screen.findByRole("button", { name }));
+	await settle();
+}
 
 test("People shows each person's state, and filters by it", async () => {
 	await open("People");
@@ -57,9 +60,9 @@ test("People shows each person's state, and filters by it", async () => {
 		Eli: "No account",
 	};
 	for (const [name, state] of Object.entries(states)) {
-		expect(await screen.findByRole("button", { name: new RegExp(name) })).toHaveTextContent(
-			new RegExp(state),
-		);
+		expect(
+			await screen.findByRole("button", { name: new RegExp(`${name}.*Driver`) }),
+		).toHaveTextContent(new RegExp(state));
 	}
 	expect(screen.queryByText("Fay")).toBeNull();
 	fireEvent.press(screen.getByRole("radio", { name: /Terminated/ }));

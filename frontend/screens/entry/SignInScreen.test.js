@@ -32,7 +32,10 @@ async function openPhone({ server = null, link = null, canCreate = false } = {})
 }
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function press(name) {
+	fireEvent.press(await screen.findByRole("button", { name }));
+	await settle();
+}
 
 const linkTo = (server) =>
 	phoneAppLink({ server, purpose: "invite", code: "K7QM-2XWD-9HRT", email: "ana@example.com" });

@@ -42,11 +42,11 @@ export function DevicesScreen() {
 				icon={/Android|iOS/.test(device) ? "phone-portrait-outline" : "desktop-outline"}
 				tone={current ? "green" : "neutral"}
 				title={name}
-				caption={`Signed in ${stationTime(createdAt)}`}
+				caption={stationTime(createdAt, "Signed in")}
 				trailing={current && <StatusChip tone="green" label="This device" />}
 				actions={!current && signOut}
 			>
-				{!current && <Txt variant="caption">Last seen {stationTime(lastSeenAt)}</Txt>}
+				{!current && <Txt variant="caption">{stationTime(lastSeenAt, "Last seen")}</Txt>}
 			</ListRow>
 		);
 	}
