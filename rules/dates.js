@@ -8,7 +8,22 @@ export const DAY = 24 * HOUR;
 
 export const toTimestamp = (instant) => new Date(instant).toISOString();
 
-export const addDays = (date, days) => toTimestamp(Date.parse(date) + days * DAY).slice(0, 10);
+// The same few dates and minutes are asked for over and over, and a zone look-up goes through Intl.
+function remembered(work) {
+	const known = new Map();
+	return (...given) => {
+		const key = given.join();
+		if (!known.has(key)) {
+			if (known.size >= 5000) known.clear();
+			known.set(key, work(...given));
+		}
+		return known.get(key);
+	};
+}
+
+export const addDays = remembered((date, days) =>
+	toTimestamp(Date.parse(date) + days * DAY).slice(0, 10),
+);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 
@@ -17,26 +32,21 @@ export const weekdayOf = (date) => new Date(date).getUTCDay();
 export const weekStartOf = (date, weekStartsOn = 0) =>
 	addDays(date, -((weekdayOf(date) - weekStartsOn + 7) % 7));
 
-const wallClockIn = (zone, instant) =>
-	toTimestamp(instant + tzOffset(zone, new Date(instant)) * MINUTE);
+const wallClockAt = remembered((zone, minute) =>
+	toTimestamp((minute + tzOffset(zone, new Date(minute * MINUTE))) * MINUTE),
+);
+
+const wallClockIn = (zone, instant) => wallClockAt(zone, Math.floor(instant / MINUTE));
 
 export const dateIn = (zone, instant) => wallClockIn(zone, instant).slice(0, 10);
 
 export const timeIn = (zone, instant) => wallClockIn(zone, instant).slice(11, 16);
 
-// A day's rows share a few start times, and each zone look-up goes through Intl.
-const knownInstants = new Map();
-
-export function instantOf(date, time, zone) {
-	const key = `${date} ${time} ${zone}`;
-	if (!knownInstants.has(key)) {
-		if (knownInstants.size >= 5000) knownInstants.clear();
-		const [year, month, day] = date.split("-").map(Number);
-		const [hours, minutes] = time.split(":").map(Number);
-		knownInstants.set(key, new TZDate(year, month - 1, day, hours, minutes, zone).getTime());
-	}
-	return knownInstants.get(key);
-}
+export const instantOf = remembered((date, time, zone) => {
+	const [year, month, day] = date.split("-").map(Number);
+	const [hours, minutes] = time.split(":").map(Number);
+	return new TZDate(year, month - 1, day, hours, minutes, zone).getTime();
+});
 
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];

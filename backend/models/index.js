@@ -1,5 +1,6 @@
 import { loadFolder } from "../utils/loadFolder.js";
 import { integer, secret, text } from "./columns.js";
+import { statementsFor } from "./statements.js";
 import { Table } from "./table.js";
 
 const files = await loadFolder(new URL("./", import.meta.url), /\.model\.js$/);
@@ -12,6 +13,7 @@ function describe(kind, { attributes: own, ...details }) {
 		...details,
 		attributes,
 		columns,
+		sql: statementsFor(kind, columns),
 		publicColumns: columns.filter((name) => !attributes[name].secret),
 		decoded: columns.filter((name) => attributes[name].decode),
 	};

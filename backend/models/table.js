@@ -5,8 +5,6 @@ import { randomUUID } from "node:crypto";
 import { literal, Op } from "sequelize";
 import { conflict, notFound } from "../utils/errors.js";
 
-const quoted = (name) => `"${name}"`;
-
 const definedIn = (values) => Object.entries(values).filter(([, value]) => value !== undefined);
 
 const withoutUndefined = (where) =>
@@ -45,15 +43,13 @@ export class Table {
 
 	// The rows whose columns equal the given values. Quicker than find(), in loops above all.
 	async matching(values) {
-		const tests = Object.keys(values).map((name, index) => `${quoted(name)} = $${index + 2}`);
-		const sql = `SELECT * FROM "${this.model.kind}" WHERE "orgId" = $1 AND ${tests.join(" AND ")}`;
+		const sql = this.model.sql.matching(Object.keys(values));
 		const rows = await this.scope.run(sql, [this.scope.orgId, ...Object.values(values)]);
 		return rows.map((row) => this.#decode(row));
 	}
 
 	async get(id) {
-		const sql = `SELECT * FROM "${this.model.kind}" WHERE id = $1`;
-		const [row] = await this.scope.run(sql, [id]);
+		const [row] = await this.scope.run(this.model.sql.get, [id]);
 		return row?.orgId === this.scope.orgId ? this.#decode(row) : null;
 	}
 
@@ -78,17 +74,15 @@ export class Table {
 	}
 
 	async insert(values) {
-		const { kind, columns, attributes } = this.model;
+		const { sql, columns, attributes } = this.model;
 		const row = {};
 		for (const name of columns) row[name] = values[name] ?? attributes[name].defaultValue;
 		row.id ??= randomUUID();
 		row.orgId = this.scope.orgId;
 		row.version = this.scope.version;
 
-		const places = columns.map((_name, index) => `$${index + 1}`);
 		const inserted = await this.scope.run(
-			`INSERT INTO "${kind}" (${columns.map(quoted)}) VALUES (${places})
-				ON CONFLICT (id) DO NOTHING RETURNING id`,
+			sql.insert,
 			columns.map((name) => this.#encode(name, row[name])),
 		);
 		if (inserted.length === 0) throw conflict("idTaken", "That id is already in use.");
@@ -103,11 +97,11 @@ export class Table {
 		);
 		if (changed.length === 0) return row;
 
-		const settings = changed.map(([name], index) => `${quoted(name)} = $${index + 3}`);
-		const [updated] = await this.scope.run(
-			`UPDATE "${this.model.kind}" SET version = $2, ${settings} WHERE id = $1 RETURNING *`,
-			[row.id, this.scope.version, ...changed.map(([name, value]) => this.#encode(name, value))],
-		);
+		const [updated] = await this.scope.run(this.model.sql.update(changed.map(([name]) => name)), [
+			row.id,
+			this.scope.version,
+			...changed.map(([name, value]) => this.#encode(name, value)),
+		]);
 		this.#record(row, this.#decode(updated));
 		return updated;
 	}
@@ -119,7 +113,7 @@ export class Table {
 	}
 
 	async remove(row) {
-		await this.scope.run(`DELETE FROM "${this.model.kind}" WHERE id = $1`, [row.id]);
+		await this.scope.run(this.model.sql.remove, [row.id]);
 		this.#record(row, null);
 		return row;
 	}

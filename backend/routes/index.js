@@ -56,8 +56,16 @@ function handlerOf(server, route) {
 	};
 }
 
+const resourceOf = (path) => path.split("/", 2)[1];
+
+// A router for each first segment, or a request would be tried against a hundred paths in turn.
 export function apiRouter(server) {
-	const router = express.Router();
-	for (const route of ROUTES) router[route.method](route.path, handlerOf(server, route));
-	return router;
+	const routers = new Map(ROUTES.map(({ path }) => [resourceOf(path), express.Router()]));
+	for (const route of ROUTES) {
+		routers.get(resourceOf(route.path))[route.method](route.path, handlerOf(server, route));
+	}
+	return (request, response, next) => {
+		const router = routers.get(resourceOf(request.path));
+		return router ? router(request, response, next) : next();
+	};
 }

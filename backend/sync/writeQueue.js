@@ -6,6 +6,19 @@ import { Changes } from "./changes.js";
 import { openStation } from "./station.js";
 
 const LARGEST_BATCH = 200;
+const LONGEST_GATHERING_MS = 40;
+
+// Node accepts one connection in each turn of its loop, so a rush would otherwise sync to disk for
+// each write. This waits only while more keep coming: a lone write loses two idle turns.
+async function gather(waiting) {
+	const deadline = performance.now() + LONGEST_GATHERING_MS;
+	let seen;
+	do {
+		seen = waiting.length;
+		await nextTurn();
+		await nextTurn();
+	} while (waiting.length > seen && waiting.length < LARGEST_BATCH && performance.now() < deadline);
+}
 
 // The session was checked before the write joined the queue, and may have ended since.
 async function currentUser(run, { sessionId }) {
@@ -83,8 +96,7 @@ export function createWriteQueue({ database, afterWrite, onCommit, log }) {
 
 	async function drain(orgId, waiting) {
 		while (waiting.length > 0) {
-			// Lets requests that have already arrived join this commit.
-			await nextTurn();
+			await gather(waiting);
 			const jobs = waiting.splice(0, LARGEST_BATCH);
 			try {
 				announce(await database.write((run) => runBatch(run, orgId, jobs)));
