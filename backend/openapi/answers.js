@@ -119,13 +119,17 @@ const OWN_FIELDS = {
 	"post /schedule/copy-week": { copied: integer },
 	"post /vans/:date/fill": {
 		assigned: listOf(object({ employeeId: string, vehicleId: string })),
-		unfilled: listOf({}),
+		unfilled: listOf(object({ employeeId: string, reason: string })),
 	},
 	"get /vehicles/:id/drivers": pageOf(named("vanHoldings")),
 	"post /media": { url: string },
 	"post /employees/import": importReport,
 	"post /vehicles/import": importReport,
-	"post /scorecards/import": { ...importReport, weeks: listOf({}), existingWeeks: listOf({}) },
+	"post /scorecards/import": {
+		...importReport,
+		weeks: listOf(string),
+		existingWeeks: listOf(string),
+	},
 	"get /leaderboard": {
 		...pageOf(object({ employeeId: string, fullName: string, rank: integer, value: number })),
 		weekStart: orNull(string),
