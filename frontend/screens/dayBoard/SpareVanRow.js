@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { isOffTheRoad } from "../../../rules/vans.js";
 import { ListRow } from "../../components/ListRow.js";
 import { StatusChip } from "../../components/StatusChip.js";
@@ -7,7 +8,7 @@ import { useOpenSheet } from "./SheetContext.js";
 import { vanCaption } from "./wording.js";
 
 // A van that no one holds that day. Pressing it asks who should have it.
-export function SpareVanRow({ van, date }) {
+export const SpareVanRow = memo(function SpareVanRow({ van, date }) {
 	const openSheet = useOpenSheet();
 	const caption = vanCaption(van, useOpenIncidents()[van.id]);
 	const look = van.status === "active" ? null : VAN_STATUSES[van.status];
@@ -22,4 +23,4 @@ export function SpareVanRow({ van, date }) {
 			onPress={() => openSheet("spareVan", { date, id: van.id })}
 		/>
 	);
-}
+});

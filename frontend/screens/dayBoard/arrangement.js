@@ -55,8 +55,7 @@ export function createArrangement(filter, priorities) {
 	return function arrange(board) {
 		const ideal = sortRows(board.rows.filter(FILTERS[filter](board)), priorities);
 		for (const { id } of ideal) placed.add(id);
-		const byId = new Map(board.rows.map((row) => [row.id, row]));
-		const rows = [...placed].flatMap((id) => byId.get(id) ?? []);
-		return { rows, isSorted: rows.every((row, index) => row === ideal[index]) };
+		const ids = [...placed].filter((id) => board.byId.has(id));
+		return { ids, isSorted: ids.every((id, index) => id === ideal[index]?.id) };
 	};
 }

@@ -1,5 +1,6 @@
 // A board is one day as Roll Call, Vans and the Dashboard show it:
 //   rows   one for each scheduled person, holding only primitives so that it compares cheaply
+//   byId   those rows by employee id, which selectBoard() adds
 //   day    the same people, in the shape that rules/vans.js takes
 import { naturalKey } from "../../../rules/naturalOrder.js";
 import { hasStarted, statusAt } from "../../../rules/rollCall.js";
@@ -105,7 +106,7 @@ export function buildBoard(records) {
 	return { date, today, zone, now, day, vehicles, rows, freeVanIds: freeVans(day) };
 }
 
-export const rowOf = (board, employeeId) => board.rows.find(({ id }) => id === employeeId);
+export const rowOf = (board, employeeId) => board.byId.get(employeeId);
 
 export const holderOf = (board, vehicleId) => board.rows.find((row) => row.vehicleId === vehicleId);
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { useMemo } from "react";
+import { useCallback } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 import {
 	selectOrganisation,
@@ -21,7 +21,7 @@ const recordsOn = (date, kind) =>
 	);
 
 // A row keeps its identity until something in it changes, so that only changed rows render.
-export function createBoardSelector(date) {
+function createBoardSelector(date) {
 	const inputs = Object.entries({
 		today: selectToday,
 		zone: (state) => selectOrganisation(state)?.timeZone ?? "UTC",
@@ -43,19 +43,31 @@ export function createBoardSelector(date) {
 			shallowEqual(known.get(row.id), row) ? known.get(row.id) : row,
 		);
 		known = new Map(rows.map((row) => [row.id, row]));
-		return { ...board, rows };
+		return { ...board, rows, byId: known };
 	}, shallowEqual);
 	return (state) => build(Object.fromEntries(inputs.map(([key, select]) => [key, select(state)])));
 }
 
+// Every screen and action shares one board for a date. They are dropped with the session.
+const selectorsByViewer = new WeakMap();
+const MOST_DATES = 24;
+
+export function selectBoard(state, date) {
+	const viewer = state.session.viewer ?? state.session;
+	if (!selectorsByViewer.has(viewer)) {
+		selectorsByViewer.set(viewer, lruMemoize(createBoardSelector, { maxSize: MOST_DATES }));
+	}
+	return selectorsByViewer.get(viewer)(date)(state);
+}
+
 // For an action, which must work from this instant's records rather than the last render's.
-export const readBoard = (client, date) => createBoardSelector(date)(client.store.getState());
+export const readBoard = (client, date) => selectBoard(client.store.getState(), date);
 
 const always = () => true;
 
 // A screen that lies behind another stays mounted; its board stands still until it is back.
 export function useBoard(date) {
-	const select = useMemo(() => createBoardSelector(date), [date]);
+	const select = useCallback((state) => selectBoard(state, date), [date]);
 	return useSelector(select, useIsFocused() ? Object.is : always);
 }
 

@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { addDays } from "../../../rules/dates.js";
 import { useAbilities, useToday } from "../../store/hooks.js";
 import { FILTERS } from "./arrangement.js";
@@ -8,26 +8,28 @@ const DRIVER_FILTERS = ["confirmed", "pending", "declined", "noResponse"];
 const isRealDate = (text) =>
 	/^2\d{3}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 
-// The day and the filter live in the address, which anyone can mistype.
-export function useBoardParams({ route, navigation }) {
+// The day lives in the address, which anyone can mistype. A link may name a filter too, but
+// choosing one stays out of the address: changing that renders the whole navigation.
+export function useBoardParams({ route: { params }, navigation }) {
 	const today = useToday();
 	const tomorrow = addDays(today, 1);
 	const isStaff = useAbilities()("rollCall.run");
-	const { date, filter } = route.params ?? {};
-	// Drivers are sent their colleagues' rows for these two days only.
-	const isShownDate = isStaff ? isRealDate(date) : date === today;
-	const isFilter = (isStaff ? Object.keys(FILTERS) : DRIVER_FILTERS).includes(filter);
+	const [chosen, setChosen] = useState(null);
+	const wanted = chosen && chosen.params === params ? chosen.filter : params?.filter;
+	const filter = (isStaff ? Object.keys(FILTERS) : DRIVER_FILTERS).includes(wanted)
+		? wanted
+		: "all";
+	// Drivers are sent their colleagues' rows for today and tomorrow only.
+	const isShownDate = isStaff ? isRealDate(params?.date) : params?.date === today;
 
 	return {
-		date: isShownDate ? date : tomorrow,
-		filter: isFilter ? filter : "all",
+		date: isShownDate ? params.date : tomorrow,
+		filter,
 		onDate: useCallback(
-			(day) => navigation.setParams({ date: day === tomorrow ? undefined : day }),
+			(date) =>
+				navigation.setParams({ date: date === tomorrow ? undefined : date, filter: undefined }),
 			[navigation, tomorrow],
 		),
-		onFilter: useCallback(
-			(name) => navigation.setParams({ filter: name === "all" ? undefined : name }),
-			[navigation],
-		),
+		onFilter: useCallback((name) => setChosen({ params, filter: name }), [params]),
 	};
 }

@@ -5,6 +5,7 @@ import { Txt } from "../../components/Txt.js";
 import { space, themedStyles } from "../../theme/index.js";
 import { plural } from "../../utils/words.js";
 import { sortRows } from "../dayBoard/arrangement.js";
+import { useBoard } from "../dayBoard/useBoard.js";
 import { useBoardActions } from "../dayBoard/useBoardActions.js";
 import { someNames } from "../dayBoard/wording.js";
 
@@ -23,7 +24,8 @@ function situationOf({ needing, free, filled }) {
 	return { title, text: `No active van is free for ${names}.`, tone: "red" };
 }
 
-export function FillBar({ board }) {
+export function FillBar({ date }) {
+	const board = useBoard(date);
 	const styles = useStyles();
 	const { fill } = useBoardActions();
 	const [filled, setFilled] = useState(null);

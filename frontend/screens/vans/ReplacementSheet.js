@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 import { rankedVans } from "../../../rules/vans.js";
 import { Button } from "../../components/Button.js";
@@ -10,7 +10,7 @@ import { Txt } from "../../components/Txt.js";
 import { useRecord } from "../../store/hooks.js";
 import { selectRecords, selectToday } from "../../store/selectors.js";
 import { VanChip } from "../dayBoard/RowParts.js";
-import { createBoardSelector } from "../dayBoard/useBoard.js";
+import { selectBoard } from "../dayBoard/useBoard.js";
 import { useBoardActions } from "../dayBoard/useBoardActions.js";
 import { VanPickerSheet } from "../dayBoard/VanPickerSheet.js";
 import { dayTitle, shiftText } from "../dayBoard/wording.js";
@@ -25,13 +25,12 @@ function selectDatesOf(state, vehicleId) {
 
 // Gives [{ board, row }] for each coming shift that lost the van, replaced since or not.
 function useDisplaced(vehicleId) {
-	const dates = useSelector((state) => selectDatesOf(state, vehicleId), shallowEqual);
-	const selectors = useMemo(() => dates.map(createBoardSelector), [dates]);
-	return useSelector((state) => selectors.map((select) => select(state)), shallowEqual).flatMap(
-		(board) =>
-			board.rows
-				.filter((row) => row.lostVehicleId === vehicleId && row.status !== "declined")
-				.map((row) => ({ key: row.date + row.id, board, row })),
+	const selectBoards = (state) =>
+		selectDatesOf(state, vehicleId).map((date) => selectBoard(state, date));
+	return useSelector(selectBoards, shallowEqual).flatMap((board) =>
+		board.rows
+			.filter((row) => row.lostVehicleId === vehicleId && row.status !== "declined")
+			.map((row) => ({ key: row.date + row.id, board, row })),
 	);
 }
 

@@ -17,7 +17,12 @@ export function VansScreen(props) {
 		<TopPage title="Vans" caption={longDate(view.date)} width="full" scroll={false}>
 			<BoardSheets>
 				<SidePane width={300} beside={<Yard date={view.date} />}>
-					<DayBoard {...view} priorities={VANS_FIRST} renderRow={renderRow} Footer={FillBar} />
+					<DayBoard
+						{...view}
+						priorities={VANS_FIRST}
+						renderRow={renderRow}
+						footer={<FillBar key={view.date} date={view.date} />}
+					/>
 				</SidePane>
 			</BoardSheets>
 		</TopPage>

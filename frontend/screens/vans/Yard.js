@@ -1,22 +1,29 @@
-import { memo, useCallback, useDeferredValue, useMemo } from "react";
+import { memo, useCallback, useDeferredValue } from "react";
 import { FlatList, View } from "react-native";
+import { shallowEqual, useSelector } from "react-redux";
 import { sortNaturally } from "../../../rules/naturalOrder.js";
 import { Panel } from "../../components/Panel.js";
 import { Txt } from "../../components/Txt.js";
+import { useRecords } from "../../store/hooks.js";
 import { space, themedStyles } from "../../theme/index.js";
 import { scrollerProps } from "../../utils/platform.js";
 import { SpareVanRow } from "../dayBoard/SpareVanRow.js";
-import { useBoard } from "../dayBoard/useBoard.js";
+import { selectBoard } from "../dayBoard/useBoard.js";
 
 const STATES = { active: "free", maintenance: "in maintenance", grounded: "grounded" };
 
-function vansLeftOn({ day }) {
+function vansLeftOn({ day, vehicles, freeVanIds }) {
 	const held = new Set(day.crew.map(({ vehicleId }) => vehicleId));
-	const left = sortNaturally(
-		day.vehicles.filter(({ id }) => !held.has(id)),
-		({ name }) => name,
-	);
-	return Object.keys(STATES).flatMap((status) => left.filter((van) => van.status === status));
+	const sidelined = (status) =>
+		sortNaturally(
+			day.vehicles.filter((van) => van.status === status && !held.has(van.id)),
+			({ name }) => name,
+		);
+	return [
+		...freeVanIds.map((id) => vehicles[id]),
+		...sidelined("maintenance"),
+		...sidelined("grounded"),
+	];
 }
 
 const countsOf = (vans) =>
@@ -26,10 +33,8 @@ const countsOf = (vans) =>
 		.map((parts) => parts.join(" "))
 		.join(" · ");
 
-const YardList = memo(function YardList({ board }) {
+const YardList = memo(function YardList({ vans, date, hasFleet }) {
 	const styles = useStyles();
-	const { date } = board;
-	const vans = useMemo(() => vansLeftOn(board), [board]);
 	const renderItem = useCallback(({ item }) => <SpareVanRow van={item} date={date} />, [date]);
 
 	return (
@@ -46,10 +51,10 @@ const YardList = memo(function YardList({ board }) {
 				renderItem={renderItem}
 				initialNumToRender={12}
 				maxToRenderPerBatch={4}
-				windowSize={3}
+				windowSize={2}
 				ListEmptyComponent={
 					<Txt tone="quiet" center style={styles.nothing}>
-						{board.day.vehicles.length > 0 ? "Every van is out." : "Add vans under Fleet."}
+						{hasFleet ? "Every van is out." : "Add vans under Fleet."}
 					</Txt>
 				}
 			/>
@@ -59,7 +64,9 @@ const YardList = memo(function YardList({ board }) {
 
 // The vans that no one holds on a day: free, in maintenance or grounded.
 export const Yard = memo(function Yard({ date }) {
-	return <YardList board={useDeferredValue(useBoard(date))} />;
+	const vans = useSelector((state) => vansLeftOn(selectBoard(state, date)), shallowEqual);
+	const hasFleet = useRecords("vehicles").length > 0;
+	return <YardList vans={useDeferredValue(vans)} date={date} hasFleet={hasFleet} />;
 });
 
 const useStyles = themedStyles((colors) => ({

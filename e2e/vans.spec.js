@@ -1,0 +1,101 @@
+import { crewRow, openBoard, storedVans } from "./support/board.js";
+import { expect, expectAccessible, PHONE, test } from "./support/fixtures.js";
+
+const TODAY = "2027-01-14";
+const TOMORROW = "2027-01-15";
+
+test.use({ startTime: `${TODAY}T08:00:00-05:00` });
+
+async function twoDrivers(station, ...dates) {
+	const [a, b] = [await station.addEmployee("Driver A"), await station.addEmployee("Driver B")];
+	for (const date of dates) for (const driver of [a, b]) await station.schedule(date, driver);
+	const [v1, v2, v3] = [await station.addVan("V1"), await station.addVan("V2"), await station.addVan("V3")];
+	return { a, b, v1, v2, v3 };
+}
+
+const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
+const sheetRow = (page, name) => crewRow(page.getByRole("dialog"), name);
+const ground = (station, van) => station.owner.must("patch", `/vehicles/${van.id}`, { status: "grounded" });
+
+test("acceptance check 5: a van that one driver has is blocked as taken for another", async ({ station, openDevice }) => {
+	const { a, b } = await twoDrivers(station, TODAY);
+	const desk = await openBoard(openDevice, `vans?date=${TODAY}`, { as: station.owner });
+	const phone = await openBoard(openDevice, `vans?date=${TODAY}`, { as: await station.addPerson("dispatcher"), width: PHONE });
+
+	await crewRow(desk, "Driver A").click();
+	await expect(crewRow(phone, "Driver A")).toContainText("V1");
+	await expectAccessible(desk);
+
+	await press(phone, "Choose a van for Driver B");
+	await expect(sheetRow(phone, "V1")).toContainText("taken");
+	await sheetRow(phone, "V1").click();
+	await expect(phone.getByText("V1 is taken: Driver A has it.")).toBeVisible();
+	expect(await storedVans(station, TODAY)).toEqual({ [a.id]: "V1" });
+	await expectAccessible(phone);
+
+	await press(phone, "Swap V1 with Driver A");
+	await expect(crewRow(desk, "Driver B")).toContainText("V1");
+	expect(await storedVans(station, TODAY)).toEqual({ [b.id]: "V1" });
+});
+
+test("acceptance check 6: a grounded van is greyed out and leaves its coming shifts", async ({ station, openDevice }) => {
+	const { a, b, v2 } = await twoDrivers(station, TODAY, TOMORROW);
+	await station.assign(TODAY, a, v2);
+	await station.assign(TOMORROW, b, v2);
+	const desk = await openBoard(openDevice, "vans", { as: await station.addPerson("dispatcher") });
+	const phone = await openBoard(openDevice, "vans", { as: station.owner, width: PHONE });
+
+	await press(phone, "Choose a van for Driver B");
+	await press(phone, "Status of V2");
+	await phone.getByRole("textbox", { name: "Reason" }).fill("Brakes");
+	await press(phone, "Save status");
+
+	await expect(crewRow(desk, "Driver B")).toHaveAccessibleName(/No van, .*V2 was grounded/);
+	await expect(crewRow(desk, "V2")).toBeDisabled();
+	await press(desk, "Choose a van for Driver B");
+	await expect(sheetRow(desk, "V2")).toBeDisabled();
+	await expect(sheetRow(desk, "V2")).toHaveCSS("opacity", "0.5");
+	for (const date of [TODAY, TOMORROW]) expect(await storedVans(station, date)).toEqual({});
+
+	await expectAccessible(phone);
+	await press(phone, "Give V1 to Driver A, Today");
+	await press(phone, "Give V1 to Driver B, Tomorrow");
+	await expect.poll(() => storedVans(station, TOMORROW)).toEqual({ [b.id]: "V1" });
+	expect(await storedVans(station, TODAY)).toEqual({ [a.id]: "V1" });
+});
+
+test("neither Fill nor Undo gives out a van that has been grounded", async ({ station, openDevice }) => {
+	const { a, b, v2 } = await twoDrivers(station, TOMORROW);
+	await station.assign(TOMORROW, a, v2);
+	const desk = await openBoard(openDevice, "vans", { as: station.owner });
+	await press(desk, "Choose a van for Driver A");
+	await sheetRow(desk, "V1").click();
+	await expect.poll(() => storedVans(station, TOMORROW)).toEqual({ [a.id]: "V1" });
+	await ground(station, v2);
+	await expect(crewRow(desk, "V2")).toBeDisabled();
+
+	await press(desk, "Undo");
+	await expect(desk.getByText("V2 is grounded, so it cannot go back.")).toBeVisible();
+	await press(desk, "Fill vans");
+	await expect.poll(() => storedVans(station, TOMORROW)).toEqual({ [a.id]: "V1", [b.id]: "V3" });
+	await press(desk, "Undo fill");
+	await expect.poll(() => storedVans(station, TOMORROW)).toEqual({ [a.id]: "V1" });
+});
+
+test("a Fill made offline is refused, with the reason, when one of its vans was grounded", async ({ station, openDevice }) => {
+	const { v2 } = await twoDrivers(station, TOMORROW);
+	const desk = await openBoard(openDevice, "vans", { as: station.owner });
+	await expect(crewRow(desk, "V2")).toBeVisible();
+	await desk.context().setOffline(true);
+	await press(desk, "Fill vans");
+	await expect(desk.getByText("2 vans given")).toBeVisible();
+	await ground(station, v2);
+
+	await desk.context().setOffline(false);
+	await expect(desk.getByText(/V2 is grounded and cannot be assigned/)).toBeVisible({ timeout: 30_000 });
+	await expect(desk.getByText("2 drivers need a van")).toBeVisible();
+	expect(await storedVans(station, TOMORROW)).toEqual({});
+	await expect(crewRow(desk, "V2")).toBeDisabled();
+	await press(desk, "Fill vans");
+	await expect.poll(async () => Object.values(await storedVans(station, TOMORROW)).sort()).toEqual(["V1", "V3"]);
+});

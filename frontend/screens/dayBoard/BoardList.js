@@ -1,0 +1,34 @@
+import { memo, useCallback, useContext, useMemo } from "react";
+import { RecordList } from "../../components/RecordList.js";
+import { BoardHeader } from "./BoardHeader.js";
+import { NothingListed } from "./NothingListed.js";
+import { SpareVanRow } from "./SpareVanRow.js";
+import { ViewContext } from "./ViewContext.js";
+
+const HEADER = <BoardHeader />;
+const itself = (id) => id;
+
+// `id` is a person's, or a free van's.
+function Entry({ id, renderRow }) {
+	const { board } = useContext(ViewContext);
+	const row = board.byId.get(id);
+	const person = useMemo(() => row && renderRow(row), [row, renderRow]);
+	return person ?? <SpareVanRow van={board.vehicles[id]} date={board.date} />;
+}
+
+export const BoardList = memo(function BoardList({ ids, renderRow, ...rest }) {
+	const renderEntry = useCallback((id) => <Entry id={id} renderRow={renderRow} />, [renderRow]);
+	return (
+		<RecordList
+			data={ids}
+			keyOf={itself}
+			renderRow={renderEntry}
+			header={HEADER}
+			footer={ids.length === 0 && !rest.loading && !rest.error && <NothingListed />}
+			initialNumToRender={10}
+			maxToRenderPerBatch={3}
+			windowSize={3}
+			{...rest}
+		/>
+	);
+});
