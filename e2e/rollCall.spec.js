@@ -11,9 +11,13 @@ async function scheduledDriver(station, date = TOMORROW) {
 	return driver;
 }
 
-const confirmButton = (phone) => phone.getByRole("button", { name: "Confirm", exact: true });
+const confirmButton = (phone) => phone.getByRole("button", { name: /^Confirm\b/ });
 
-test("acceptance check 3: Confirm comes alive at 17:00, and a manager sees the answer", async ({ station, openDevice, clock }) => {
+test("acceptance check 3: Confirm comes alive at 17:00, and a manager sees the answer", async ({
+	station,
+	openDevice,
+	clock,
+}) => {
 	const driver = await scheduledDriver(station);
 	const desk = await openBoard(openDevice, "roll-call", { as: await station.addPerson("manager") });
 	const phone = await openBoard(openDevice, "roll-call", { as: driver, width: PHONE });
@@ -30,7 +34,11 @@ test("acceptance check 3: Confirm comes alive at 17:00, and a manager sees the a
 	await expectAccessible(phone);
 });
 
-test("acceptance check 4: an entry still pending when its shift starts shows no response", async ({ station, openDevice, clock }) => {
+test("acceptance check 4: an entry still pending when its shift starts shows no response", async ({
+	station,
+	openDevice,
+	clock,
+}) => {
 	const driver = await scheduledDriver(station);
 	await station.assign(TOMORROW, driver, await station.addVan("V1"));
 	await clock.set("2027-01-15T09:55:00-05:00");
@@ -48,15 +56,28 @@ test("acceptance check 4: an entry still pending when its shift starts shows no 
 	await expect.poll(() => station.owner.list(`/vans?date=${TOMORROW}`)).toEqual([]);
 });
 
-test("a phone in Los Angeles shows the station's day, and is live at the station's 17:00", async ({ station, openDevice, clock }) => {
+test("a phone in Los Angeles shows the station's day, and is live at the station's 17:00", async ({
+	station,
+	openDevice,
+	clock,
+}) => {
 	const driver = await scheduledDriver(station);
 	await clock.set("2027-01-14T14:00:00-08:00");
-	const phone = await openBoard(openDevice, "roll-call", { as: driver, width: PHONE, timezoneId: "America/Los_Angeles" });
+	const phone = await openBoard(openDevice, "roll-call", {
+		as: driver,
+		width: PHONE,
+		timezoneId: "America/Los_Angeles",
+	});
 	await expect(phone.getByText("Live · Friday 15 January")).toBeVisible();
 	await expect(confirmButton(phone)).toBeEnabled();
 });
 
-test("after the server restarts, a manager sees a new answer with no reload", async ({ station, server, openDevice, clock }) => {
+test("after the server restarts, a manager sees a new answer with no reload", async ({
+	station,
+	server,
+	openDevice,
+	clock,
+}) => {
 	const driver = await scheduledDriver(station);
 	await clock.set("2027-01-14T18:00:00-05:00");
 	const desk = await openBoard(openDevice, "roll-call", { as: station.owner });
@@ -69,16 +90,26 @@ test("after the server restarts, a manager sees a new answer with no reload", as
 	await expect(crewRow(desk, "Ana Diaz")).toContainText("Confirmed", LIVE_WITHIN);
 });
 
-test("a manager chases, records a decline by keyboard and calls someone in", async ({ station, openDevice, clock }) => {
+test("a manager chases, records a decline by keyboard and calls someone in", async ({
+	station,
+	openDevice,
+	clock,
+}) => {
 	const ana = await station.addEmployee("Ana Diaz", { phone: "+1 (555) 010-0100" });
 	await station.addEmployee("Ben Okoro");
 	await station.schedule(TOMORROW, ana);
 	await station.assign(TOMORROW, ana, await station.addVan("V1"));
 	await clock.set("2027-01-14T18:00:00-05:00");
-	const desk = await openBoard(openDevice, "roll-call", { as: station.owner, permissions: ["clipboard-read", "clipboard-write"] });
+	const desk = await openBoard(openDevice, "roll-call", {
+		as: station.owner,
+		permissions: ["clipboard-read", "clipboard-write"],
+	});
 
 	await figure(desk, "1 Waiting").click();
-	await expect(desk.getByRole("link", { name: "Call Ana Diaz" })).toHaveAttribute("href", "tel:+15550100100");
+	await expect(desk.getByRole("link", { name: "Call Ana Diaz" })).toHaveAttribute(
+		"href",
+		"tel:+15550100100",
+	);
 	await desk.getByRole("button", { name: "Copy names" }).click();
 	await expect.poll(() => desk.evaluate(() => navigator.clipboard.readText())).toBe("Ana Diaz");
 	await figure(desk, "1 Scheduled").click();
@@ -95,11 +126,16 @@ test("a manager chases, records a decline by keyboard and calls someone in", asy
 	await desk.getByRole("button", { name: /Ben Okoro/ }).click();
 	await desk.getByRole("button", { name: "Call in", exact: true }).click();
 	await expect(desk.getByText("Tomorrow is ready")).toBeVisible();
-	await expect(crewRow(desk, "Ben Okoro")).toHaveAccessibleName(/Confirmed, V1, .*Covering for Ana Diaz/);
+	await expect(crewRow(desk, "Ben Okoro")).toHaveAccessibleName(
+		/Confirmed, V1, .*Covering for Ana Diaz/,
+	);
 	await expect.poll(() => station.owner.list(`/vans?date=${TOMORROW}`)).toHaveLength(1);
 });
 
-test("a day beyond what the device holds is read from the server, and survives a reload", async ({ station, openDevice }) => {
+test("a day beyond what the device holds is read from the server, and survives a reload", async ({
+	station,
+	openDevice,
+}) => {
 	const date = "2027-03-01";
 	await station.assign(date, await scheduledDriver(station, date), await station.addVan("V1"));
 	const desk = await openBoard(openDevice, "roll-call", { as: station.owner });

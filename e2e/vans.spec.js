@@ -9,18 +9,29 @@ test.use({ startTime: `${TODAY}T08:00:00-05:00` });
 async function twoDrivers(station, ...dates) {
 	const [a, b] = [await station.addEmployee("Driver A"), await station.addEmployee("Driver B")];
 	for (const date of dates) for (const driver of [a, b]) await station.schedule(date, driver);
-	const [v1, v2, v3] = [await station.addVan("V1"), await station.addVan("V2"), await station.addVan("V3")];
+	const [v1, v2, v3] = [
+		await station.addVan("V1"),
+		await station.addVan("V2"),
+		await station.addVan("V3"),
+	];
 	return { a, b, v1, v2, v3 };
 }
 
 const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
 const sheetRow = (page, name) => crewRow(page.getByRole("dialog"), name);
-const ground = (station, van) => station.owner.must("patch", `/vehicles/${van.id}`, { status: "grounded" });
+const ground = (station, van) =>
+	station.owner.must("patch", `/vehicles/${van.id}`, { status: "grounded" });
 
-test("acceptance check 5: a van that one driver has is blocked as taken for another", async ({ station, openDevice }) => {
+test("acceptance check 5: a van that one driver has is blocked as taken for another", async ({
+	station,
+	openDevice,
+}) => {
 	const { a, b } = await twoDrivers(station, TODAY);
 	const desk = await openBoard(openDevice, `vans?date=${TODAY}`, { as: station.owner });
-	const phone = await openBoard(openDevice, `vans?date=${TODAY}`, { as: await station.addPerson("dispatcher"), width: PHONE });
+	const phone = await openBoard(openDevice, `vans?date=${TODAY}`, {
+		as: await station.addPerson("dispatcher"),
+		width: PHONE,
+	});
 
 	await crewRow(desk, "Driver A").click();
 	await expect(crewRow(phone, "Driver A")).toContainText("V1");
@@ -38,7 +49,10 @@ test("acceptance check 5: a van that one driver has is blocked as taken for anot
 	expect(await storedVans(station, TODAY)).toEqual({ [b.id]: "V1" });
 });
 
-test("acceptance check 6: a grounded van is greyed out and leaves its coming shifts", async ({ station, openDevice }) => {
+test("acceptance check 6: a grounded van is greyed out and leaves its coming shifts", async ({
+	station,
+	openDevice,
+}) => {
 	const { a, b, v2 } = await twoDrivers(station, TODAY, TOMORROW);
 	await station.assign(TODAY, a, v2);
 	await station.assign(TOMORROW, b, v2);
@@ -58,13 +72,16 @@ test("acceptance check 6: a grounded van is greyed out and leaves its coming shi
 	for (const date of [TODAY, TOMORROW]) expect(await storedVans(station, date)).toEqual({});
 
 	await expectAccessible(phone);
-	await press(phone, "Give V1 to Driver A, Today");
 	await press(phone, "Give V1 to Driver B, Tomorrow");
-	await expect.poll(() => storedVans(station, TOMORROW)).toEqual({ [b.id]: "V1" });
-	expect(await storedVans(station, TODAY)).toEqual({ [a.id]: "V1" });
+	await press(phone, "Give V1 to Driver A, Today");
+	await expect.poll(() => storedVans(station, TODAY)).toEqual({ [a.id]: "V1" });
+	expect(await storedVans(station, TOMORROW)).toEqual({ [b.id]: "V1" });
 });
 
-test("neither Fill nor Undo gives out a van that has been grounded", async ({ station, openDevice }) => {
+test("neither Fill nor Undo gives out a van that has been grounded", async ({
+	station,
+	openDevice,
+}) => {
 	const { a, b, v2 } = await twoDrivers(station, TOMORROW);
 	await station.assign(TOMORROW, a, v2);
 	const desk = await openBoard(openDevice, "vans", { as: station.owner });
@@ -82,7 +99,10 @@ test("neither Fill nor Undo gives out a van that has been grounded", async ({ st
 	await expect.poll(() => storedVans(station, TOMORROW)).toEqual({ [a.id]: "V1" });
 });
 
-test("a Fill made offline is refused, with the reason, when one of its vans was grounded", async ({ station, openDevice }) => {
+test("a Fill made offline is refused, with the reason, when one of its vans was grounded", async ({
+	station,
+	openDevice,
+}) => {
 	const { v2 } = await twoDrivers(station, TOMORROW);
 	const desk = await openBoard(openDevice, "vans", { as: station.owner });
 	await expect(crewRow(desk, "V2")).toBeVisible();
@@ -92,10 +112,14 @@ test("a Fill made offline is refused, with the reason, when one of its vans was 
 	await ground(station, v2);
 
 	await desk.context().setOffline(false);
-	await expect(desk.getByText(/V2 is grounded and cannot be assigned/)).toBeVisible({ timeout: 30_000 });
+	await expect(desk.getByText(/V2 is grounded and cannot be assigned/)).toBeVisible({
+		timeout: 30_000,
+	});
 	await expect(desk.getByText("2 drivers need a van")).toBeVisible();
 	expect(await storedVans(station, TOMORROW)).toEqual({});
 	await expect(crewRow(desk, "V2")).toBeDisabled();
 	await press(desk, "Fill vans");
-	await expect.poll(async () => Object.values(await storedVans(station, TOMORROW)).sort()).toEqual(["V1", "V3"]);
+	await expect
+		.poll(async () => Object.values(await storedVans(station, TOMORROW)).sort())
+		.toEqual(["V1", "V3"]);
 });

@@ -18,5 +18,7 @@ export const figure = (page, name) => page.getByRole("radio", { name, exact: tru
 export async function storedVans({ owner }, date) {
 	const names = new Map((await owner.list("/vehicles")).map(({ id, name }) => [id, name]));
 	const assignments = await owner.list(`/vans?date=${date}`);
-	return Object.fromEntries(assignments.map(({ employeeId, vehicleId }) => [employeeId, names.get(vehicleId)]));
+	return Object.fromEntries(
+		assignments.map(({ employeeId, vehicleId }) => [employeeId, names.get(vehicleId)]),
+	);
 }
