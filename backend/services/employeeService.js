@@ -54,8 +54,17 @@ async function followWithAccess(station, before, changes) {
 	}
 }
 
+// An edit that waited offline, or a rehire, would put a name back on the history.
+async function requireNotErased({ db }, employee, changes) {
+	const isChanged = Object.entries(changes).some(([name, value]) => value !== employee[name]);
+	if (employee.status !== "terminated" || !isChanged) return;
+	if ((await db.deletionRequests.count({ employeeId: employee.id, status: "done" })) === 0) return;
+	throw conflict("alreadyErased", "That person's data was deleted. Add them as a new person.");
+}
+
 export async function editEmployee(station, { id, ...changes }) {
 	const before = await station.db.employees.require(id);
+	await requireNotErased(station, before, changes);
 	await requireFreeTransporterId(station, { id, ...changes });
 	await followWithAccess(station, before, changes);
 	return station.db.employees.update(before, changes);

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { accessRoster } from "../../../rules/access.js";
 import { toTimestamp } from "../../../rules/dates.js";
+import { isErased } from "../../../rules/deletion.js";
 import { useNow, useRecords } from "../../store/hooks.js";
 
 const byName = new Intl.Collator("en").compare;
@@ -12,9 +13,9 @@ export function useAccessRoster() {
 	const now = useNow();
 	return useMemo(
 		() =>
-			accessRoster({ employees, users, invites }, toTimestamp(now)).sort((a, b) =>
-				byName(a.employee.fullName, b.employee.fullName),
-			),
+			accessRoster({ employees, users, invites }, toTimestamp(now))
+				.filter(({ employee }) => !isErased(employee))
+				.sort((a, b) => byName(a.employee.fullName, b.employee.fullName)),
 		[employees, users, invites, now],
 	);
 }
