@@ -20,8 +20,8 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 	mockDialog(),
 );
 
-// Two libraries log on every render, which would bury real warnings: the toasts use a
-// deprecated view, and the tab navigator sets state from a timer of its own.
+// Libraries log on every render, which would bury real warnings: the toasts use a
+// deprecated view, and the tab navigator and lists set state from timers of their own.
 function dropLogsAbout(level, subject) {
 	const log = console[level];
 	console[level] = (...parts) => {
@@ -30,7 +30,7 @@ function dropLogsAbout(level, subject) {
 }
 
 dropLogsAbout("warn", /^SafeAreaView has been deprecated/);
-dropLogsAbout("error", /^BottomTabView$/);
+dropLogsAbout("error", /^(BottomTabView|VirtualizedList)$/);
 
 const clients = new Set();
 

@@ -22,11 +22,12 @@ jest.mock("expo-secure-store", () => {
 		deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
 	};
 });
-// Each persisted reducer starts a 5 s timer that it never clears, which would outlive a Jest worker.
+// Each persisted reducer leaves timers running for up to 5 s, which would outlive a Jest worker.
 jest.mock("redux-persist", () => {
 	const actual = jest.requireActual("redux-persist");
 	return {
 		...actual,
-		persistReducer: (config, reducer) => actual.persistReducer({ ...config, timeout: 0 }, reducer),
+		persistReducer: (config, reducer) =>
+			actual.persistReducer({ ...config, timeout: 0, throttle: 0 }, reducer),
 	};
 });

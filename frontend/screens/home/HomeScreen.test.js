@@ -37,7 +37,7 @@ test("one tap confirms, stamped with the station's time and the start on show", 
 	expect(path).toBe(`/roll-call/${TOMORROW}/${VIEWER.employeeId}`);
 	expect(body).toMatchObject({ status: "confirmed", seenStart: "10:00" });
 	expect(body.respondedAt).toMatch(/^2027-01-14T23:0/);
-	expect(screen.getByText("Confirmed")).toBeOnTheScreen();
+	expect(screen.getByText("Confirmed, not sent")).toBeOnTheScreen();
 	await act(async () => client.socket.disconnect());
 	expect(screen.getByText("Your answer is waiting to send")).toBeOnTheScreen();
 });

@@ -7,7 +7,12 @@ const LOOKS = {
 	upcoming: { label: "Not open yet", icon: "time-outline", tone: "neutral" },
 };
 
-export function OwnStatusChip({ day: { status, phase } }) {
+export function OwnStatusChip({ day: { status, phase, rollCall } }) {
 	if (!status) return null;
-	return <StatusChip {...LOOKS[status === "pending" && phase === "upcoming" ? phase : status]} />;
+	const look = LOOKS[status === "pending" && phase === "upcoming" ? phase : status];
+	// Green would say that the station knows.
+	if (rollCall?.pending) {
+		return <StatusChip label={`${look.label}, not sent`} icon="time" tone="amber" />;
+	}
+	return <StatusChip {...look} />;
 }

@@ -35,9 +35,9 @@ function UnsentRow({ entry }) {
 		const { length } = client.store.getState().outbox.filter(({ after }) => after === id);
 		const consequences = [
 			`“${label}” is removed from this device.`,
-			!failure && "If the server has it already, it stays there.",
 			length > 0 &&
 				`So ${length === 1 ? "is" : "are"} ${plural(length, "change")} that followed from it.`,
+			!failure && "Whatever has already reached the server stays there.",
 		];
 		const agreed = await confirm({
 			title: "Discard this change?",
