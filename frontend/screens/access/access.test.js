@@ -60,9 +60,9 @@ test("People shows each person's state, and filters by it", async () => {
 		Eli: "No account",
 	};
 	for (const [name, state] of Object.entries(states)) {
-		expect(
-			await screen.findByRole("button", { name: new RegExp(`${name}.*Driver`) }),
-		).toHaveTextContent(new RegExp(state));
+		expect(await screen.findByRole("button", { name: new RegExp(`^${name}$`) })).toHaveTextContent(
+			new RegExp(state),
+		);
 	}
 	expect(screen.queryByText("Fay")).toBeNull();
 	fireEvent.press(screen.getByRole("radio", { name: /Terminated/ }));
