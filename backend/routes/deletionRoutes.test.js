@@ -138,9 +138,12 @@ test("completing leaves the person's details in no table, and their history unna
 	const posting = await owner.create("/postings", { title: "Driver", description: "Vans" });
 	await owner.create("/applications", { postingId: posting.id, name, contact: zoe.email });
 
+	const hired = { postingId: posting.id, name, contact: "Private contact", stage: "hired" };
+	await owner.create("/applications", hired);
+
 	const localPart = zoe.email.split("@")[0].slice(-8);
 	const traces = new RegExp(
-		`quillfeather|maidenname|${localPart}|010\\W+4477|a9xk22qf|private (reason|note|draft|coaching)`,
+		`quillfeather|maidenname|${localPart}|010\\W+4477|a9xk22qf|private (reason|note|draft|coaching|contact)`,
 		"i",
 	);
 	const before = await tablesHolding(traces);

@@ -70,6 +70,16 @@ async function eraseReasonsAndCoaching({ db }, employeeId) {
 	}
 }
 
+// An application is theirs if it has their name, and either their contact or led to a hire.
+async function eraseApplications({ db }, { redact }) {
+	for (const application of await db.applications.find()) {
+		const { name, contact, stage } = application;
+		const isTheirs =
+			redact(name) === ERASED_NAME && (stage === "hired" || redact(contact) !== contact);
+		if (isTheirs) await db.applications.remove(application);
+	}
+}
+
 // A notice says whom it names, so a namesake's notices stay as they are.
 function unnamed({ text, mentions }, employeeId) {
 	const isThem = (mention) => mention.employeeId === employeeId;
@@ -151,6 +161,7 @@ export async function erasePerson(station, employeeId) {
 		await eraseOwnNotices(station, user.id);
 	}
 	await eraseReasonsAndCoaching(station, employeeId);
+	await eraseApplications(station, redaction);
 	await redactMessages(station, identity, redaction);
 	await redactRecords(station, redaction);
 	await redactReceipts(station, redaction, user?.id);

@@ -18,6 +18,28 @@ const keyOf = ({ message }) => message.id;
 // Someone reading back keeps their place; someone at the foot follows new messages.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
+// An inverted list is drawn upside down, so a browser's own scrolling keys would run backwards.
+function scrollByKey(event) {
+	const list = event.currentTarget;
+	const page = list.clientHeight * 0.9;
+	const all = list.scrollHeight;
+	const steps = {
+		ArrowUp: 48,
+		ArrowDown: -48,
+		PageUp: page,
+		PageDown: -page,
+		Home: all,
+		End: -all,
+	};
+	if (!steps[event.key]) return;
+	event.preventDefault();
+	list.scrollTop += steps[event.key];
+}
+
+const PLATFORM_PROPS = isWeb
+	? { onKeyDown: scrollByKey }
+	: { keyboardDismissMode: "on-drag", maintainVisibleContentPosition: KEEP_PLACE };
+
 function NoMessages({ loading }) {
 	const { live } = useConnection();
 	if (loading) return <Placeholder rows={2} />;
@@ -76,10 +98,7 @@ export function MessageList({ ref, page, foundId }) {
 			windowSize={9}
 			contentContainerStyle={styles.content}
 			ListFooterComponent={<View style={styles.top}>{failure || older}</View>}
-			{...(!isWeb && {
-				keyboardDismissMode: "on-drag",
-				maintainVisibleContentPosition: KEEP_PLACE,
-			})}
+			{...PLATFORM_PROPS}
 		/>
 	);
 }

@@ -14,11 +14,22 @@ export function withMarker(markers, threadId, sentAt) {
 	return Object.fromEntries(latestFirst.slice(0, MOST_MARKERS));
 }
 
+// Whoever writes in a thread has read it that far, on whichever device.
+function lastWritten(messages, viewer) {
+	const last = {};
+	for (const { threadId, senderId, sentAt, version } of messages) {
+		const isOwn = senderId === viewer.id && version !== undefined;
+		if (isOwn && sentAt > (last[threadId] ?? "")) last[threadId] = sentAt;
+	}
+	return last;
+}
+
 // Gives { [threadId]: count }.
 export function countUnread({ messages, threads, markers = {}, viewer, today }) {
 	// A new device should not greet its user with two months of the channel.
 	const groupsFrom = addDays(today, -1);
 	const hearsDayNotices = can(viewer.role, "rollCall.run");
+	const written = lastWritten(messages, viewer);
 	const counts = {};
 	for (const { threadId, senderId, sentAt } of messages) {
 		const thread = threads[threadId];
@@ -27,7 +38,8 @@ export function countUnread({ messages, threads, markers = {}, viewer, today }) 
 			continue;
 		}
 		const readUpTo = markers[threadId] ?? (thread.kind === "direct" ? "" : groupsFrom);
-		if (sentAt > readUpTo) counts[threadId] = (counts[threadId] ?? 0) + 1;
+		if (sentAt <= readUpTo || sentAt <= written[threadId]) continue;
+		counts[threadId] = (counts[threadId] ?? 0) + 1;
 	}
 	return counts;
 }

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { daysBetween } from "../../../rules/dates.js";
 import { DELETION_DAYS, deletionDueOn, ERASED_NAME, isErased } from "../../../rules/deletion.js";
 import { Button } from "../../components/Button.js";
@@ -13,6 +14,7 @@ import { useConfirm } from "../../context/ConfirmContext.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useOrganisation, useRecord, useRecords, useToday } from "../../store/hooks.js";
 import { deleting } from "../../store/writes.js";
+import { space } from "../../theme/index.js";
 import { dateAndTime, fullDate } from "../../utils/dates.js";
 import { plural, roleLabels } from "../../utils/words.js";
 import { requestDeletion } from "./requestDeletion.js";
@@ -71,14 +73,15 @@ function PendingRow({ request }) {
 	}
 
 	return (
-		<ListRow
-			avatar={name}
-			title={name}
-			caption={`Due by ${fullDate(dueOn)}`}
-			row={request}
-			trailing={<StatusChip {...countdownOf(daysBetween(today, dueOn))} />}
-		>
-			<Row wrap>
+		<View>
+			<ListRow
+				avatar={name}
+				title={name}
+				caption={`Due by ${fullDate(dueOn)}`}
+				row={request}
+				trailing={<StatusChip {...countdownOf(daysBetween(today, dueOn))} />}
+			/>
+			<Row wrap style={styles.actions}>
 				<Button
 					small
 					variant="destructive"
@@ -96,7 +99,7 @@ function PendingRow({ request }) {
 					onPress={withdraw}
 				/>
 			</Row>
-		</ListRow>
+		</View>
 	);
 }
 
@@ -165,3 +168,7 @@ export function DeletionRequestsScreen() {
 		</InnerPage>
 	);
 }
+
+const styles = StyleSheet.create({
+	actions: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,176 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { threadIdOf } from "../../../rules/ids.js";
+import { pickPhotos } from "../../services/device/photoPicker.js";
+import { RequestError } from "../../services/http.js";
+import { renderScreen, settle } from "../../testing/renderScreen.js";
+import { stationClient, VIEWER } from "../../testing/stationClient.js";
+
+jest.mock("../../services/device/photoPicker.js", () => ({ pickPhotos: jest.fn() }));
+jest.mock("../../services/device/photoShelf", () => ({
+	photoShelf: { uri: async (id) => `file:///${id}.jpg`, discard: async () => {} },
+}));
+
+const NOW = "2027-01-14T23:00:00.000Z";
+const threadOf = (thread) => ({ memberIds: [], ...thread, id: threadIdOf(VIEWER.orgId, thread) });
+const CHANNEL = threadOf({ kind: "org" });
+const ANA = { id: "ana", employeeId: "ana-record", role: "driver", active: true };
+const WITH_ANA = threadOf({ kind: "direct", memberIds: [VIEWER.id, ANA.id] });
+
+const said = (number, text, more) => ({
+	id: `message-${number}`,
+	threadId: CHANNEL.id,
+	senderId: ANA.id,
+	text,
+	photoUrl: null,
+	sentAt: new Date(Date.parse(NOW) - 3_600_000 + number * 1000).toISOString(),
+	...more,
+});
+
+const emptyPage = async () => ({ items: [], next: null });
+
+async function open(name, { role = "driver", messages = [], answer = emptyPage, params } = {}) {
+	const employees = [{ id: ANA.employeeId, fullName: "Ana Ruiz", role: "driver" }];
+	const records = { threads: [CHANNEL], users: [ANA], employees, messages };
+	const client = await stationClient({ role, now: NOW, records, answer });
+	const view = await renderScreen(name, { client, params: { threadId: CHANNEL.id, ...params } });
+	await screen.findByLabelText(name === "Chat" ? "New message" : "Message");
+	return { client, ...view };
+}
+
+async function send(text) {
+	fireEvent.changeText(await screen.findByLabelText("Message"), text);
+	fireEvent.press(screen.getByRole("button", { name: "Send" }));
+	await settle();
+}
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("a message is still sending after an hour offline, and is sent once on reconnecting", async () => {
+	const { client } = await open("Thread");
+	act(() => client.socket.disconnect());
+	await send("On my way");
+	await wait(3_600_000);
+	expect(screen.getByText("Sending")).toBeTruthy();
+	expect(screen.getByLabelText("Message").props.value).toBe("");
+
+	await act(async () => client.socket.connect());
+	await screen.findByText("Sent");
+	expect(screen.getAllByText("On my way")).toHaveLength(1);
+	expect(client.socket.messages.size).toBe(1);
+});
+
+test("a lost acknowledgement leads to a second try and still one message", async () => {
+	const { client } = await open("Thread");
+	const deliver = client.socket.emitWithAck;
+	const emit = jest.spyOn(client.socket, "emitWithAck").mockImplementationOnce(async (...sent) => {
+		await deliver(...sent);
+		throw new Error("operation has timed out");
+	});
+	await send("Once");
+	await wait(1000);
+	expect(emit).toHaveBeenCalledTimes(2);
+	expect(client.socket.messages.size).toBe(1);
+	expect(screen.getAllByText("Once")).toHaveLength(1);
+	expect(client.store.getState().outbox).toEqual([]);
+});
+
+test("a message fails after five unanswered tries, and a tap sends it", async () => {
+	const { client } = await open("Thread");
+	const emit = jest.spyOn(client.socket, "emitWithAck").mockRejectedValue(new Error("timed out"));
+	await send("Anyone there?");
+	await wait(60_000);
+	expect(emit).toHaveBeenCalledTimes(5);
+
+	emit.mockRestore();
+	fireEvent.press(screen.getByText("Failed. The server did not answer. Tap to retry."));
+	await screen.findByText("Sent");
+});
+
+test("a new direct thread is created before its first message goes, also after a refusal", async () => {
+	let refusal = new RequestError({ status: 404, message: "There is no such account." });
+	const frame = { epoch: "test", changed: { threads: [{ ...WITH_ANA, version: 9 }] }, removed: {} };
+	const answer = async ({ method }) => {
+		if (method !== "post") return emptyPage();
+		if (refusal) throw refusal;
+		return { frame };
+	};
+	const { client } = await open("Chat", { answer });
+	fireEvent.press(screen.getByRole("button", { name: "New message" }));
+	fireEvent.press(await screen.findByText("Ana Ruiz"));
+	await send("First");
+	await send("Second");
+	expect(client.socket.messages.size).toBe(0);
+	expect(client.requests.filter(({ path }) => path === "/threads")).toHaveLength(1);
+
+	refusal = null;
+	fireEvent.press(screen.getAllByText(/^Failed\. There is no such account/)[0]);
+	await wait(100);
+	expect(
+		[...client.socket.messages.values()].map(({ threadId, text }) => [threadId, text]),
+	).toEqual([
+		[WITH_ANA.id, "First"],
+		[WITH_ANA.id, "Second"],
+	]);
+});
+
+test("unread counts show on the list and the tab until the thread is read", async () => {
+	const messages = [said(1, "Mine", { senderId: VIEWER.id }), said(2, "One"), said(3, "Two")];
+	const { client, navigation } = await open("Chat", { messages });
+	expect(screen.getByLabelText("Chat, 2")).toBeTruthy();
+	fireEvent.press(screen.getByLabelText("Everyone, 2 unread, Ana Ruiz: Two"));
+	await screen.findByLabelText("Message");
+	await act(async () => navigation.goBack());
+	expect(screen.getByLabelText("Everyone, Ana Ruiz: Two")).toBeTruthy();
+
+	act(() => client.push("messages", [said(4, "Three")]));
+	expect(await screen.findByLabelText("Chat, 1")).toBeTruthy();
+});
+
+test("a draft survives leaving the thread, and one too long says by how much", async () => {
+	const { navigation } = await open("Thread");
+	fireEvent.changeText(screen.getByLabelText("Message"), "x".repeat(4002));
+	await act(async () => navigation.goBack());
+	await act(async () => navigation.navigate("Thread", { threadId: CHANNEL.id }));
+	expect(await screen.findByText(/Remove 2 characters/)).toBeTruthy();
+	expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("a sender with no account left shows as a deleted user", async () => {
+	await open("Thread", { messages: [said(1, "", { senderId: "gone" })] });
+	expect(screen.getByText("Deleted user")).toBeTruthy();
+	expect(screen.getByText("This message was erased.")).toBeTruthy();
+});
+
+test("a found message opens with three replies, and the latest are a tap away", async () => {
+	const messages = [1, 2, 3, 4, 5, 6].map((number) => said(number, `Line ${number}`));
+	await open("Thread", { messages, params: { messageId: "message-2" } });
+	expect(screen.getByText("Line 5")).toBeTruthy();
+	expect(screen.queryByText("Line 6")).toBeNull();
+	fireEvent.press(screen.getByRole("button", { name: "Show latest" }));
+	expect(await screen.findByText("Line 6")).toBeTruthy();
+});
+
+test("a photo waits in the outbox with its message, and a denied camera is explained", async () => {
+	const { client } = await open("Thread");
+	pickPhotos.mockResolvedValueOnce({ photos: [], denied: true });
+	fireEvent.press(screen.getByRole("button", { name: "Take a photo" }));
+	await screen.findByText("The camera is turned off for this app");
+
+	pickPhotos.mockResolvedValueOnce({ photos: [{ id: "dent" }] });
+	fireEvent.press(screen.getByRole("button", { name: "Choose a photo" }));
+	await screen.findByRole("button", { name: "Remove photo" });
+	await send("");
+	expect(client.store.getState().outbox[0].upload).toEqual({ photoId: "dent", field: "photoUrl" });
+	expect(screen.getByRole("button", { name: "Open: Photo from Test Viewer" })).toBeTruthy();
+});
+
+test.each([
+	["dispatcher", 1],
+	["driver", 0],
+])("a %s is offered %i ways to log an incident from a photo", async (role, count) => {
+	await open("Thread", { role, messages: [said(1, "Dent", { photoUrl: "/media/dent" })] });
+	expect(screen.queryAllByRole("button", { name: "Log incident" })).toHaveLength(count);
+});
