@@ -1,11 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { renderPart, renderScreen } from "../../testing/renderScreen.js";
+import { renderPart, renderScreen, settle } from "../../testing/renderScreen.js";
 import { stationClient } from "../../testing/stationClient.js";
 import { RequestDeletionRow } from "./RequestDeletionRow.js";
 
 // Still the 14th in New York.
 const now = "2027-01-15T03:00:00.000Z";
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+async function press(name) {
+	fireEvent.press(await screen.findByRole("button", { name }));
+	await settle();
+}
 
 const employees = [
 	{ id: "ana", fullName: "Ana Ruiz", role: "driver", status: "active" },

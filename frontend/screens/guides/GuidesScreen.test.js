@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { renderScreen } from "../../testing/renderScreen.js";
+import { renderScreen, settle } from "../../testing/renderScreen.js";
 import { stationClient } from "../../testing/stationClient.js";
 
 const guide = (id, category, bodyMarkdown = "Text") => ({
@@ -17,7 +17,11 @@ async function open(name, role, guides, params) {
 	return client;
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function press(name) {
+	fireEvent.press(await screen.findByRole("button", { name }));
+	await settle();
+}
+
 const queued = (client) => client.store.getState().outbox.map(({ request }) => request);
 
 test("a driver filters by category and reads, with nothing to edit", async () => {
@@ -25,7 +29,7 @@ test("a driver filters by category and reads, with nothing to edit", async () =>
 	fireEvent.press(await screen.findByRole("radio", { name: /Safety/ }));
 	expect(screen.queryByText("Doors")).toBeNull();
 	expect(screen.queryByText("Write a guide")).toBeNull();
-	fireEvent.press(screen.getByText("Dogs"));
+	await press(/Dogs/);
 	expect(await screen.findByRole("heading", { name: "Wait" })).toBeTruthy();
 	expect(screen.queryByText("Edit")).toBeNull();
 });

@@ -1,14 +1,18 @@
-const load = () => import("./SearchScreen.js");
-
 export const screens = [
 	{
 		name: "Search",
 		path: "search",
 		title: "Search",
 		ability: "search.open",
-		load,
+		load: () => import("./SearchScreen.js"),
 		menu: { label: "Search", icon: "search", group: "Operations", order: 55 },
 	},
 	// Behind the magnifier in Chat, which is a driver's way in.
-	{ name: "ChatSearch", path: "chat-search", title: "Search", ability: "search.use", load },
+	{
+		name: "ChatSearch",
+		path: "chat-search",
+		title: "Search",
+		ability: "search.use",
+		load: () => import("./SearchScreen.js"),
+	},
 ];
