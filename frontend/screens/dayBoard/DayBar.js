@@ -41,4 +41,4 @@ export const DayBar = memo(function DayBar({ date, onDate }) {
 	);
 });
 
-const styles = StyleSheet.create({ stepper: { flexGrow: 1, flexBasis: 300 } });
+const styles = StyleSheet.create({ stepper: { flexGrow: 1, flexShrink: 1, flexBasis: 280 } });

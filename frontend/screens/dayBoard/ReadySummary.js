@@ -49,28 +49,32 @@ const Figure = memo(function Figure({ name, count, selected, onChoose }) {
 	);
 });
 
-function headlineOf(board, summary, isStaff) {
-	const roster = windowText(board);
-	if (!isStaff || board.date < board.today) {
-		const title = `${summary.confirmed} of ${summary.all} confirmed`;
-		return { icon: "people", tone: "blue", title, detail: roster };
-	}
-	const day = dayTitle(board);
-	if (summary.isReady) {
-		const detail = "Everyone has answered and has what they need";
-		return { icon: "checkmark-circle", tone: "green", title: `${day} is ready`, detail };
-	}
-	const { uncovered, displaced, flagged, short } = summary;
-	const emergencies = [
+function emergenciesOf({ uncovered, displaced, flagged, short }) {
+	return [
 		uncovered > 0 && `${plural(uncovered, "shift")} to cover`,
 		displaced > 0 && `${plural(displaced, "van")} to replace`,
 		flagged > 0 && `${plural(flagged, "van")} to check`,
 		short > 0 && `${plural(short, "van")} short`,
-	].filter(Boolean);
-	const title = `${day} is not ready`;
-	return emergencies.length > 0
-		? { icon: "alert-circle", tone: "red", title, detail: emergencies.join(" · ") }
-		: { icon: "hourglass", tone: "amber", title, detail: roster };
+	]
+		.filter(Boolean)
+		.join(" · ");
+}
+
+function headlineOf(board, summary, isStaff) {
+	const day = dayTitle(board);
+	// Once every shift has started there is nothing left to get ready for.
+	const isAhead = isStaff && board.rows.some(({ started }) => !started);
+	if (isAhead && summary.isReady) {
+		const detail = "Every shift is answered and settled";
+		return { icon: "checkmark-circle", tone: "green", title: `${day} is ready`, detail };
+	}
+	const title = isAhead
+		? `${day} is not ready`
+		: `${summary.confirmed} of ${summary.all} confirmed`;
+	const emergencies = isStaff && board.date >= board.today && emergenciesOf(summary);
+	if (emergencies) return { icon: "alert-circle", tone: "red", title, detail: emergencies };
+	const look = isAhead ? { icon: "hourglass", tone: "amber" } : { icon: "people", tone: "blue" };
+	return { ...look, title, detail: windowText(board) };
 }
 
 function Progress({ summary }) {
@@ -150,7 +154,8 @@ const useStyles = themedStyles((colors) => ({
 		flexDirection: "row",
 		height: 6,
 		marginHorizontal: space.sm,
-		marginVertical: space.xs,
+		marginTop: space.xs,
+		marginBottom: space.sm,
 		borderRadius: radius.pill,
 		backgroundColor: colors.hairline,
 		overflow: "hidden",

@@ -30,6 +30,7 @@ const remarksOn = (row) =>
 		.join(". ");
 
 const STYLE = `
+	td { padding-block: 2pt; }
 	td:nth-child(1), td:nth-child(4) { font-weight: 700; }
 	td:nth-child(2), td:nth-child(3) { white-space: nowrap; }
 	td:last-child { font-size: 8.5pt; }
@@ -59,6 +60,7 @@ export function daySheetPage(board, stationName) {
 		<h1>${title}</h1>
 		<p class="quiet">${stationName} · as of ${dateAndTime(board.now, board.zone)}</p>
 		<p>${counts.join(" · ")}</p>
+		<p>Vans free: ${freeNames.join(", ") || "none"}</p>
 		<table>
 			<thead>
 				<tr>
@@ -69,8 +71,6 @@ export function daySheetPage(board, stationName) {
 				${rows}
 			</tbody>
 		</table>
-		<h2>Vans free</h2>
-		<p>${freeNames.join(", ") || "None"}</p>
 	`;
 	return printDocument({ title, body, style: STYLE });
 }
