@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import { radius } from "../theme/index.js";
+import { View } from "react-native";
+import { radius, themedStyles } from "../theme/index.js";
 import { useTints } from "../theme/tints.js";
 import { initials } from "../utils/words.js";
 import { Txt } from "./Txt.js";
@@ -13,17 +13,22 @@ function toneFor(name) {
 }
 
 export const Avatar = memo(function Avatar({ name, size = 36 }) {
+	const styles = useStyles();
 	const tints = useTints();
 	const tone = toneFor(name ?? "");
 	return (
-		<View aria-hidden style={[styles.circle, tints[tone], { width: size, height: size }]}>
-			<Txt variant={size > 48 ? "figure" : "small"} tone={tone} allowFontScaling={false}>
-				{initials(name ?? "")}
-			</Txt>
+		<View aria-hidden style={[styles.ground, { width: size, height: size }]}>
+			<View style={[styles.circle, tints[tone]]}>
+				<Txt variant={size > 48 ? "figure" : "small"} tone={tone} allowFontScaling={false}>
+					{initials(name ?? "")}
+				</Txt>
+			</View>
 		</View>
 	);
 });
 
-const styles = StyleSheet.create({
-	circle: { borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },
-});
+const useStyles = themedStyles((colors) => ({
+	// On a highlighted or hovered row the tint alone would leave the letters too little contrast.
+	ground: { borderRadius: radius.pill, backgroundColor: colors.card },
+	circle: { flex: 1, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },
+}));

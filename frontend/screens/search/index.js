@@ -13,6 +13,6 @@ export const screens = [
 		path: "chat-search",
 		title: "Search",
 		ability: "search.use",
-		load: () => import("./SearchScreen.js"),
+		load: () => import("./ChatSearchScreen.js"),
 	},
 ];
