@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { openDamage } from "../../../rules/incidents.js";
 import { Button } from "../../components/Button.js";
@@ -27,6 +27,7 @@ import { foldRuns } from "./vanHistory.js";
 import { printVanHistory } from "./vanReport.js";
 import { VAN_STATUSES } from "./vanStatuses.js";
 
+const NO_ROWS = [];
 const PILLS = { all: "All", incident: "Incidents", driver: "Drivers", status: "Status" };
 
 const under = (entries, pill) =>
@@ -68,7 +69,9 @@ function VanPage({ van, navigation }) {
 	const { entries, incidents, loading, error, retry } = useVanHistory(van);
 	const { changeStatus, sheets } = useStatusChange();
 	const [shown, setShown] = useState("all");
-	const rows = useMemo(() => under(entries, shown), [entries, shown]);
+	const wanted = useMemo(() => under(entries, shown), [entries, shown]);
+	// The page and the pills answer a tap first, and the rows follow.
+	const rows = useDeferredValue(wanted, NO_ROWS);
 	const renderRow = useCallback((entry) => <HistoryRow {...entry} names={names} />, [names]);
 	const isWhole = !loading && !error;
 	const pills = Object.entries(PILLS).map(([value, label]) => ({
@@ -120,7 +123,11 @@ function VanPage({ van, navigation }) {
 				<RecordList
 					data={rows}
 					renderRow={renderRow}
-					loading={loading}
+					loading={loading || rows !== wanted}
+					// These rows are tall and costly, so few are drawn at a time.
+					initialNumToRender={isWide ? 8 : 3}
+					maxToRenderPerBatch={3}
+					windowSize={5}
 					header={
 						<>
 							{!isWide && summary}
