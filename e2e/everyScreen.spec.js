@@ -1,0 +1,58 @@
+// Opens every screen of the demo station as each role. SCREENSHOT_DIR keeps a picture of each.
+import { DEMO_PASSWORD } from "../backend/demo/index.js";
+import { callerOf } from "../backend/testing/stationBuilder.js";
+import { expect, expectAccessible, test } from "./support/fixtures.js";
+
+test.use({ serverCommand: "demo" });
+
+// ":kind" stands for the id of a record of that kind.
+const EVERYONE = `roll-call chat chat/:threads guides guides/:guides settings settings/password
+	settings/devices unsent more`;
+const STAFF = `dashboard vans search fleet fleet/:vehicles van-form incidents incidents/:incidents
+	incident-form`;
+const MANAGERS = `schedule schedule/shift-types people people/:employees invite-staff access-log hr
+	hr/employees/:employees hr/employee-form import/vehicles scorecards scorecard-week
+	scorecards/:scorecards scorecard-form leaderboard disputes disputes/:disputes dispute-form
+	outreach write-guide`;
+
+const SCREENS = {
+	owner: `${STAFF} ${MANAGERS} settings/station deletion-requests ${EVERYONE}`,
+	dispatcher: `${STAFF} ${EVERYONE}`,
+	driver: `home my-schedule my-scorecard leaderboard chat-search ${EVERYONE}`,
+};
+
+const VISITS = [
+	{ role: "owner", width: 360, colorScheme: "dark" },
+	{ role: "owner", width: 1440, colorScheme: "light" },
+	{ role: "dispatcher", width: 768, colorScheme: "dark" },
+	{ role: "driver", width: 360, colorScheme: "light" },
+];
+
+for (const { role, width, colorScheme } of VISITS) {
+	test(`every screen of the ${role} fits and passes axe at ${width}, ${colorScheme}`, async ({
+		server,
+		openDevice,
+	}) => {
+		test.setTimeout(600_000);
+		const signIn = { email: `${role}@example.com`, password: DEMO_PASSWORD };
+		const session = await callerOf(server.url).must("post", "/auth/login", signIn);
+		const { records } = await callerOf(server.url, session.token).must("get", "/sync");
+		records.threads = records.threads.filter(({ kind }) => kind === "org");
+		const page = await openDevice({ as: session, width, colorScheme });
+
+		for (const screen of SCREENS[role].split(/\s+/)) {
+			await test.step(screen, async () => {
+				const path = `/app/${screen.replace(/:(\w+)/, (_name, kind) => records[kind][0].id)}`;
+				await page.goto(path, { waitUntil: "networkidle" });
+				await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
+				expect.soft(new URL(page.url()).pathname).toBe(path);
+				expect.soft(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
+				if (process.env.SCREENSHOT_DIR) {
+					const name = `${role}-${width}-${screen.replace(/\W+/g, "_")}.png`;
+					await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${name}` });
+				}
+				await expectAccessible(page);
+			});
+		}
+	});
+}
