@@ -78,6 +78,12 @@ test("acceptance check 6: a grounded van is greyed out and leaves its coming shi
 	expect(await storedVans(station, TOMORROW)).toEqual({ [b.id]: "V1" });
 });
 
+// In the page: a toast's timer must not race the test on a slow machine.
+function keepToasts() {
+	const { setTimeout } = window;
+	window.setTimeout = (work, ms, ...rest) => setTimeout(work, ms > 3000 ? 20 * ms : ms, ...rest);
+}
+
 test("neither Fill nor Undo gives out a van that has been grounded", async ({
 	station,
 	openDevice,
@@ -85,6 +91,7 @@ test("neither Fill nor Undo gives out a van that has been grounded", async ({
 	const { a, b, v2 } = await twoDrivers(station, TOMORROW);
 	await station.assign(TOMORROW, a, v2);
 	const desk = await openBoard(openDevice, "vans", { as: station.owner });
+	await desk.evaluate(keepToasts);
 	await press(desk, "Choose a van for Driver A");
 	await sheetRow(desk, "V1").click();
 	await expect.poll(() => storedVans(station, TOMORROW)).toEqual({ [a.id]: "V1" });

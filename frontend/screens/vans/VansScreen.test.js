@@ -109,7 +109,12 @@ test("a free van is given from its own list", async () => {
 });
 
 test("a row shows its van's open incidents and starts another", async () => {
-	const incident = { vehicleId: "V1", occurredAt: `${TODAY}T15:00:00.000Z`, photoUrls: [] };
+	const incident = {
+		vehicleId: "V1",
+		occurredAt: `${TODAY}T15:00:00.000Z`,
+		photoUrls: [],
+		damageAreas: [],
+	};
 	const incidents = ["open", "closed"].map((status) => ({ ...incident, id: status, status }));
 	const { navigation } = await open({ records: { incidents } });
 	expect(labelOf(rowFor("Ben"))).toMatch(/, 1 open incident,/);
