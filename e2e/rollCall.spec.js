@@ -130,6 +130,10 @@ test("a manager chases, records a decline by keyboard and calls someone in", asy
 		/Confirmed, V1, .*Covering for Ana Diaz/,
 	);
 	await expect.poll(() => station.owner.list(`/vans?date=${TOMORROW}`)).toHaveLength(1);
+
+	await desk.getByRole("link", { name: "Dashboard" }).click();
+	await expect(desk.getByRole("group", { name: "Summary: Tomorrow" })).toContainText("is ready");
+	await expectAccessible(desk);
 });
 
 test("a day beyond what the device holds is read from the server, and survives a reload", async ({

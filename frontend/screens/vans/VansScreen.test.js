@@ -114,6 +114,9 @@ test("a row shows its van's open incidents and starts another", async () => {
 		occurredAt: `${TODAY}T15:00:00.000Z`,
 		photoUrls: [],
 		damageAreas: [],
+		type: "damage",
+		severity: "low",
+		description: "Scraped door",
 	};
 	const incidents = ["open", "closed"].map((status) => ({ ...incident, id: status, status }));
 	const { navigation } = await open({ records: { incidents } });
