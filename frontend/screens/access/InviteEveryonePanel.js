@@ -8,7 +8,7 @@ import { SwitchRow } from "../../components/SwitchRow.js";
 import { Txt } from "../../components/Txt.js";
 import { useViewer } from "../../store/hooks.js";
 import { plural } from "../../utils/words.js";
-import { DeferredSheet } from "./DeferredSheet.js";
+import { SlipsSheet } from "./SlipsSheet.js";
 import { useOnlineAction } from "./useOnlineAction.js";
 
 function summaryOf(waiting, unreachable) {
@@ -66,7 +66,7 @@ export function InviteEveryonePanel({ roster, onImport }) {
 					/>
 				)}
 			</Panel>
-			{report && <DeferredSheet name="SlipsSheet" {...report} onClose={() => setReport(null)} />}
+			{report && <SlipsSheet {...report} onClose={() => setReport(null)} />}
 		</Section>
 	);
 }

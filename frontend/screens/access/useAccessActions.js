@@ -4,7 +4,7 @@ import { useConfirm } from "../../context/ConfirmContext.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { roleLabels } from "../../utils/words.js";
 import { ROLE_SCOPES } from "./accessWords.js";
-import { DeferredSheet } from "./DeferredSheet.js";
+import { CodeSheet } from "./CodeSheet.js";
 import { useOnlineAction } from "./useOnlineAction.js";
 
 // Each gives { request, question?, done?, shows? } for one person of the roster.
@@ -93,8 +93,6 @@ export function useAccessActions() {
 		act,
 		busy,
 		showInvite: (issued) => setShown({ purpose: "invite", issued }),
-		codeSheet: shown && (
-			<DeferredSheet name="CodeSheet" {...shown} onClose={() => setShown(null)} />
-		),
+		codeSheet: shown && <CodeSheet {...shown} onClose={() => setShown(null)} />,
 	};
 }

@@ -1,2 +1,0 @@
-export { CodeSheet } from "./CodeSheet.js";
-export { SlipsSheet } from "./SlipsSheet.js";
