@@ -18,6 +18,8 @@ function formOf(group, record) {
 
 // Fuse looks through a group's distinct words, which are far fewer than the words of its records.
 function indexOf(group, records) {
+	// Done as the screen opens, so that the first keystroke is as quick as the rest.
+	for (const record of records) formOf(group, record);
 	let words;
 	let fuse;
 
