@@ -1,5 +1,5 @@
 import { employeeSchema } from "../../rules/schemas/employees.js";
-import { byId } from "../../rules/schemas/fields.js";
+import { byId, flag } from "../../rules/schemas/fields.js";
 import { addEmployee, editEmployee, previewLeaving } from "../services/employeeService.js";
 import { resource } from "./resource.js";
 
@@ -9,6 +9,7 @@ export const routes = [
 		kind: "employees",
 		abilities: { read: "people.read", write: "people.edit" },
 		schema: employeeSchema,
+		editSchema: employeeSchema.extend({ keepTerminated: flag() }).partial(),
 		list: { by: "fullName" },
 		create: addEmployee,
 		edit: editEmployee,

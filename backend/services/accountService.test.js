@@ -163,6 +163,19 @@ describe("accounts", () => {
 		}
 	});
 
+	it("rehires on a plain edit, but not on one that was meant for someone still employed", async () => {
+		const { owner, addEmployee } = await api.station();
+		const driver = await addEmployee();
+		const late = (status) => editRecord(owner, driver, { status, keepTerminated: true });
+		assert.equal((await late("onLeave")).body.item.status, "onLeave");
+		await editRecord(owner, driver, { status: "terminated" });
+		for (const status of ["active", "onLeave"]) await refused(late(status), 409, "stale");
+		assert.equal(
+			(await editRecord(owner, driver, { status: "active" })).body.item.status,
+			"active",
+		);
+	});
+
 	it("lets someone on leave sign in", async () => {
 		const station = await api.station();
 		const driver = await station.addPerson();

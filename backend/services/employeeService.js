@@ -62,8 +62,17 @@ async function requireNotErased({ db }, employee, changes) {
 	throw conflict("alreadyErased", "That person's data was deleted. Add them as a new person.");
 }
 
-export async function editEmployee(station, { id, ...changes }) {
+export async function editEmployee(station, { id, keepTerminated, ...changes }) {
 	const before = await station.db.employees.require(id);
+	// Set on a write that may have waited offline while someone else terminated the person.
+	const rehires =
+		before.status === "terminated" && (changes.status ?? before.status) !== before.status;
+	if (keepTerminated && rehires) {
+		throw conflict(
+			"stale",
+			`${before.fullName} no longer works here, so nothing was changed. Rehire them in HR.`,
+		);
+	}
 	await requireNotErased(station, before, changes);
 	await requireFreeTransporterId(station, { id, ...changes });
 	await followWithAccess(station, before, changes);

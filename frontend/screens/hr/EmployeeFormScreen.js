@@ -37,8 +37,8 @@ function EmployeeForm({ employee, prefilled, navigation }) {
 	const employees = useRecords("employees");
 	const start = employee ?? prefilled;
 
-	async function saveNow(changes) {
-		const request = { method: "patch", path: `/employees/${employee.id}`, body: changes };
+	async function saveNow(body) {
+		const request = { method: "patch", path: `/employees/${employee.id}`, body };
 		await client.request(request).catch((error) => {
 			throw error.status === 0 ? fieldFault("role", NEEDS_CONNECTION) : error;
 		});
@@ -59,8 +59,18 @@ function EmployeeForm({ employee, prefilled, navigation }) {
 				throw fieldFault("transporterId", `${holder.fullName} already has that transporter id.`);
 			}
 			const name = values.fullName;
-			if (employee && changes.role) await saveNow(changes);
-			else await queueSave(client, { kind: "employees", name, record: employee, values, changes });
+			// This form never rehires, even if the person is terminated before its write arrives.
+			const guard = changes.status && { keepTerminated: true };
+			if (employee && changes.role) await saveNow({ ...changes, ...guard });
+			else
+				await queueSave(client, {
+					kind: "employees",
+					name,
+					record: employee,
+					values,
+					changes,
+					guard,
+				});
 			notify(`${name} was ${employee ? "saved" : "added"}`, { tone: "green" });
 			navigation.goBack();
 		},

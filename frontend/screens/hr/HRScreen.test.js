@@ -87,6 +87,13 @@ test("queues only the fields that changed, and never a role", async () => {
 	expect(queued().map(({ body }) => body)).toEqual([{ phone: "202-555-0101" }]);
 });
 
+test("queues a status so that it cannot rehire someone who is terminated meanwhile", async () => {
+	const { queued } = await open("EmployeeForm", { id: driver.id });
+	await press(/On leave/, "radio");
+	await press("Save employee");
+	expect(queued().map(({ body }) => body)).toEqual([{ status: "onLeave", keepTerminated: true }]);
+});
+
 test("does not offer a manager the terminating of an owner", async () => {
 	await open("Employee", { id: boss.id });
 	expect(await screen.findByText("Owner C")).toBeTruthy();
