@@ -7,6 +7,8 @@ export const MOST_COLUMNS = 256;
 export const LONGEST_CELL = 4000;
 // How many rows with anything in them may come before the column names.
 export const MOST_TITLE_ROWS = 30;
+// In a text file, the column names must also come within this many bytes.
+export const HEAD_BYTES = 64 * 1024;
 
 // Refuses the whole file.
 export const badFile = (message) => new Refusal(400, "invalid", message, { file: message });

@@ -123,7 +123,8 @@ async function savePerson(station, people, stored, { workPhone, role, ...values 
 	return addEmployee(station, { ...values, role });
 }
 
-export const peopleImport = {
+export const importer = {
+	url: import.meta.url,
 	layout,
 	schema: z.preprocess(
 		withWholeName,

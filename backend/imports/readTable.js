@@ -5,7 +5,7 @@
 //   foreign   titles that show that the file is of another kind
 import { wrongKindOfFile } from "../utils/errors.js";
 import { BadCell, keyOf, tidy } from "./cells.js";
-import { badFile, LONGEST_CELL, MOST_ROWS, MOST_TITLE_ROWS } from "./limits.js";
+import { badFile, HEAD_BYTES, LONGEST_CELL, MOST_ROWS, MOST_TITLE_ROWS } from "./limits.js";
 import { textSheets } from "./textSheets.js";
 import { workbookSheets } from "./workbookSheets.js";
 
@@ -13,13 +13,14 @@ import { workbookSheets } from "./workbookSheets.js";
 const NOT_TABLES = /^(d0cf11e0|25504446|89504e47|ffd8ff|47494638|1f8b)/;
 const TOTALS = /^(grand|sub)?(totals?|averages?|sum)$/;
 
+const isWorkbook = (bytes) => bytes.toString("hex", 0, 4) === "504b0304";
+
 function sheetsOf(bytes) {
 	if (bytes.length === 0) throw badFile("The file is empty.");
-	const start = bytes.toString("hex", 0, 4);
-	if (NOT_TABLES.test(start)) {
+	if (NOT_TABLES.test(bytes.toString("hex", 0, 4))) {
 		throw wrongKindOfFile("This is not a CSV or xlsx file. Save it as one, without a password.");
 	}
-	return start === "504b0304" ? workbookSheets(bytes) : textSheets(bytes);
+	return isWorkbook(bytes) ? workbookSheets(bytes) : textSheets(bytes);
 }
 
 // "Phone (mobile)" is the phone column.
@@ -79,6 +80,11 @@ function findHeader(sheets, layout, warnings) {
 		warnings.push({ line: header.line, reason });
 	}
 	return header;
+}
+
+// Refuses a text file by its head alone, since decoding megabytes of anything takes seconds.
+export async function requireHeader(bytes, layout) {
+	if (!isWorkbook(bytes)) findHeader(await sheetsOf(bytes.subarray(0, HEAD_BYTES)), layout, []);
 }
 
 // A line of dashes or the like, drawn for the eye.

@@ -1,4 +1,5 @@
-// What the three imports share. An importer is { layout, schema, begin }:
+// What the three imports share. An importer is { layout, schema, begin, url }:
+//   url      its module, which exports it as `importer`, for another thread to load
 //   schema   checks a row's values, outside the write queue
 //   begin    (station, table, input) => { find, save, nameOf, remember, details? }
 //     find(values)                 the stored record that the row is about, if there is one
@@ -7,7 +8,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import { Refusal } from "../utils/errors.js";
-import { readTable } from "./readTable.js";
+import { readFile } from "./readFile.js";
 
 const ROWS_PER_TURN = 250;
 
@@ -20,21 +21,6 @@ class Rehearsal extends Error {
 		super("A dry run is rolled back");
 		this.report = report;
 	}
-}
-
-async function readFile({ layout, schema }, file) {
-	const table = await readTable(file, layout);
-	const records = [];
-	for (const record of table.records) {
-		const { data, error } = schema.safeParse(record.values);
-		if (data) records.push({ ...record, values: data });
-		else {
-			const [{ path, message }] = error.issues;
-			const reason = `${table.titles[path[0]] ?? path[0]}: ${message}.`;
-			table.rejected.push({ line: record.line, reason });
-		}
-	}
-	return { ...table, records };
 }
 
 const changesOf = (before, after, fields) =>

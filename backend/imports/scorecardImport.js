@@ -75,12 +75,12 @@ async function begin(station, table, { weekStart: given, publishedAt, overwrite,
 			return weeks.get(weekStart).get(driver.id);
 		},
 
-		async save(stored, { transporterId, week, ...metrics }, warn) {
+		async save(_stored, { transporterId, week, ...metrics }, warn) {
 			const weekStart = weekOf(week, warn);
 			const employeeId = drivers.get(transporterId).id;
 			// A driver who is added to a week later shares its dispute deadline.
 			const [ofWeek] = weeks.get(weekStart).values();
-			const values = { ...stored, ...metrics, employeeId, weekStart };
+			const values = { ...metrics, employeeId, weekStart };
 			values.publishedAt = publishedAt ?? ofWeek?.publishedAt;
 			if (values.overallScore === undefined) throw badRow("The overall score is blank.");
 			if (weekStart > station.today) warn(`The week of ${dayName(weekStart)} has not begun yet.`);
@@ -89,4 +89,4 @@ async function begin(station, table, { weekStart: given, publishedAt, overwrite,
 	};
 }
 
-export const scorecardImport = { layout, schema, begin };
+export const importer = { url: import.meta.url, layout, schema, begin };

@@ -54,7 +54,7 @@ describe("importing scorecards", () => {
 		assert.deepEqual([body.imported, body.skipped.map(({ line }) => line)], [2, [4]]);
 	});
 
-	it("overwrites a week only when told to, keeping ids, dates and what is blank", async () => {
+	it("overwrites a week only when told to, keeping ids and dates, with null for what the file lacks", async () => {
 		const { send, stored } = await office();
 		const publishedAt = "2027-01-12T15:00:00.000Z";
 		await send(csv(HEADER, `T1,${WEEK},70,900`, `T2,${WEEK},71,800`), { publishedAt });
@@ -65,13 +65,16 @@ describe("importing scorecards", () => {
 		assert.deepEqual([refused.status, refused.body.error.code], [409, "weekExists"]);
 		const preview = (await send(file, { dryRun: "true" })).body;
 		assert.deepEqual(preview.existingWeeks, [WEEK]);
-		assert.deepEqual(preview.updated[0].changes, [{ field: "overallScore", from: 70, to: 92 }]);
+		assert.deepEqual(preview.updated[0].changes, [
+			{ field: "overallScore", from: 70, to: 92 },
+			{ field: "packagesDelivered", from: 900, to: null },
+		]);
 		assert.deepEqual(await stored("id", "overallScore"), before);
 
 		await send(file, { overwrite: "true" });
 		assert.equal((await stored("id"))[0][0], before[0][0]);
 		assert.deepEqual(await stored("tier", "packagesDelivered", "publishedAt"), [
-			["platinum", 900, publishedAt],
+			["platinum", null, publishedAt],
 			["silver", 800, publishedAt],
 			["gold", 700, publishedAt],
 		]);

@@ -89,7 +89,8 @@ async function saveVan(station, stored, values, warn) {
 	return editVan(station, { ...(steps > 0 ? values : details), id: stored.id });
 }
 
-export const vanImport = {
+export const importer = {
+	url: import.meta.url,
 	layout,
 	schema: vehicleSchema.partial(),
 	async begin(station) {

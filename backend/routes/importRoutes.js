@@ -1,9 +1,9 @@
 import { importOptionsSchema, scorecardImportOptionsSchema } from "../../rules/schemas/imports.js";
 import { MOST_MEGABYTES } from "../imports/limits.js";
-import { peopleImport } from "../imports/peopleImport.js";
+import { importer as peopleImport } from "../imports/peopleImport.js";
 import { importSteps } from "../imports/runImport.js";
-import { scorecardImport } from "../imports/scorecardImport.js";
-import { vanImport } from "../imports/vanImport.js";
+import { importer as scorecardImport } from "../imports/scorecardImport.js";
+import { importer as vanImport } from "../imports/vanImport.js";
 
 const importing = {
 	method: "post",

@@ -21,14 +21,22 @@ async function refreshWeek({ db, organisation }, weekStart) {
 	} else await db.scorecardWeeks.remove(await db.scorecardWeeks.require(id));
 }
 
-async function adjustTotals({ db }, { before, after }) {
-	const { employeeId } = after ?? before;
-	const [stored] = await db.scoreTotals.matching({ employeeId });
-	let totals = stored ?? NO_TOTALS;
-	if (before) totals = totalsWith(totals, before, -1);
-	if (after) totals = totalsWith(totals, after, 1);
-	if (stored) await db.scoreTotals.update(stored, totals);
-	else await db.scoreTotals.insert({ employeeId, ...totals });
+async function adjustTotals({ db }, scored) {
+	const totals = new Map();
+	for (const { before, after } of scored) {
+		const { employeeId } = after ?? before;
+		if (!totals.has(employeeId)) {
+			const [stored] = await db.scoreTotals.matching({ employeeId });
+			totals.set(employeeId, { stored, running: stored ?? NO_TOTALS });
+		}
+		const own = totals.get(employeeId);
+		if (before) own.running = totalsWith(own.running, before, -1);
+		if (after) own.running = totalsWith(own.running, after, 1);
+	}
+	for (const [employeeId, { stored, running }] of totals) {
+		if (stored) await db.scoreTotals.update(stored, running);
+		else await db.scoreTotals.insert({ employeeId, ...running });
+	}
 }
 
 async function refreshBoards(station) {
@@ -74,7 +82,7 @@ const altersListing = ({ kind, before, after }) =>
 export async function afterWrite(station) {
 	const changes = station.changes.all();
 	const scored = changes.filter(({ kind }) => kind === "scorecards");
-	for (const change of scored) await adjustTotals(station, change);
+	await adjustTotals(station, scored);
 	const weeks = new Set(scored.map(({ before, after }) => (after ?? before).weekStart));
 	for (const weekStart of weeks) await refreshWeek(station, weekStart);
 	if (scored.length > 0 || changes.some(altersListing)) await refreshBoards(station);

@@ -1,0 +1,27 @@
+// A long file is read on a thread of its own, so that other requests go on meanwhile and the memory
+// that it took is handed back. A short one is read sooner than a thread would start.
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import { Refusal } from "../utils/errors.js";
+import { takeTurns } from "../photos/turns.js";
+import { readRecords } from "./readRecords.js";
+import { requireHeader } from "./readTable.js";
+
+const SHORT_BYTES = 128 * 1024;
+const inTurn = takeTurns(1);
+
+async function readOnThread({ url }, bytes) {
+	const script = new URL("./readingThread.js", import.meta.url);
+	const [{ table, refusal }] = await once(
+		new Worker(script, { workerData: { url, bytes } }),
+		"message",
+	);
+	if (refusal) throw new Refusal(refusal.status, refusal.code, refusal.message, refusal.fields);
+	return table;
+}
+
+export async function readFile(importer, bytes) {
+	if (bytes.length <= SHORT_BYTES) return readRecords(importer, bytes);
+	await requireHeader(bytes, importer.layout);
+	return inTurn(() => readOnThread(importer, bytes));
+}
