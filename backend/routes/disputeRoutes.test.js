@@ -95,4 +95,19 @@ describe("disputes", () => {
 		assert.deepEqual(await colleague.list("/disputes"), []);
 		assert.equal((await colleague.get(path)).status, 404);
 	});
+
+	it("counts the deadline from the day of publishing in the station's new zone", async () => {
+		const { owner, addEmployee } = await api.station();
+		const { id: scorecardId } = await owner.create("/scorecards", {
+			employeeId: (await addEmployee()).id,
+			weekStart: "2027-01-03",
+			overallScore: 70,
+			// Just past midnight in New York, and still the 11th in Denver.
+			publishedAt: "2027-01-12T05:30:00Z",
+		});
+		await owner.create("/disputes", { scorecardId, metric: "dcrDefects", reason: "Closed" });
+		await owner.must("patch", "/organisation", { timeZone: "America/Denver" });
+		const [{ deadline, daysLeft }] = await owner.list("/disputes");
+		assert.deepEqual([deadline, daysLeft], ["2027-01-21", 7]);
+	});
 });

@@ -215,4 +215,12 @@ describe("roll call", () => {
 			"confirmed",
 		);
 	});
+
+	it("does not ask for an answer to a shift that was moved to a time already past", async () => {
+		const { driver, schedule } = await evening();
+		setClock(at("15T08:30"));
+		await schedule(TOMORROW, driver, "Training");
+		const { messages } = (await driver.must("get", "/sync")).records;
+		assert.match(messages.at(-1).text, /now starts at 08:00, not 10:00. It has already started/);
+	});
 });

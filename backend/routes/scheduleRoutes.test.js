@@ -101,4 +101,25 @@ describe("schedule", () => {
 		setClock("2027-01-15T07:00:00Z");
 		assert.deepEqual(await tiles(), [2, 2]);
 	});
+
+	it("reopens a shift that a new zone puts ahead again, with its van's hours", async () => {
+		const { owner, addEmployee, addVan, schedule, assign } = await api.station();
+		const [driver, van] = [await addEmployee(), await addVan("V1")];
+		await schedule(TOMORROW, driver);
+		await assign(TOMORROW, driver, van);
+		const standing = async () => [
+			(await owner.list(`/roll-call?date=${TOMORROW}`))[0].status,
+			(await owner.list(`/vehicles/${van.id}/holdings`))[0].heldFrom.slice(11, 16),
+		];
+		const moveTo = async (timeZone) => {
+			await owner.must("patch", "/organisation", { timeZone });
+			await api.server.runTimers();
+			return standing();
+		};
+		// 11:00 in New York, 08:00 in Los Angeles.
+		setClock("2027-01-15T16:00:00Z");
+		assert.deepEqual(await moveTo("America/New_York"), ["noResponse", "15:00"]);
+		assert.deepEqual(await moveTo("America/Los_Angeles"), ["pending", "18:00"]);
+		assert.deepEqual(await moveTo("America/New_York"), ["noResponse", "15:00"]);
+	});
 });

@@ -152,4 +152,46 @@ describe("van assignment", () => {
 		assert.deepEqual(await holders("18:59"), [a.id]);
 		assert.deepEqual(await holders("19:30"), [b.id, a.id]);
 	});
+
+	it("takes a grounded van from a shift under way that is moved to start later", async () => {
+		const { a, v1, give, held, owner, schedule, setStatus } = await yard();
+		await give(a, v1);
+		setClock("2027-01-15T15:30:00Z");
+		await setStatus(v1, "grounded");
+		await schedule(TOMORROW, a, "Rescue");
+		assert.deepEqual(await held(), [null, null]);
+		const [{ heldFrom, heldUntil }] = await owner.list(`/vehicles/${v1.id}/holdings`);
+		assert.deepEqual(
+			[heldFrom, heldUntil],
+			["2027-01-15T15:00:00.000Z", "2027-01-15T15:30:00.000Z"],
+		);
+	});
+
+	it("remembers a driver who was stood down mid-shift, and not one whose decline came late", async () => {
+		const { a, v1, v2, give, owner, addPerson, schedule, assign } = await yard();
+		const absent = await addPerson();
+		await schedule(TOMORROW, absent);
+		await assign(TOMORROW, absent, v2);
+		await give(a, v1);
+		setClock("2027-01-15T19:00:00Z");
+		await owner.must("put", `/roll-call/${TOMORROW}/${a.id}`, { status: "declined" });
+		await absent.must("put", `/roll-call/${TOMORROW}/${absent.employeeId}`, {
+			status: "declined",
+			respondedAt: "2027-01-15T14:55:00Z",
+		});
+		const holders = ({ id }) => owner.list(`/vehicles/${id}/drivers?at=2027-01-15T17:00:00Z`);
+		assert.deepEqual(
+			(await holders(v1)).map(({ employeeId, heldUntil }) => [employeeId, heldUntil]),
+			[[a.id, "2027-01-15T19:00:00.000Z"]],
+		);
+		assert.deepEqual(await holders(v2), []);
+	});
+
+	it("forgets a holder who is marked as declined after the shift", async () => {
+		const { a, v1, give, owner } = await yard();
+		await give(a, v1);
+		setClock("2027-01-16T15:00:00Z");
+		await owner.must("put", `/roll-call/${TOMORROW}/${a.id}`, { status: "declined" });
+		assert.deepEqual(await owner.list(`/vehicles/${v1.id}/holdings`), []);
+	});
 });

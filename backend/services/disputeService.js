@@ -1,5 +1,5 @@
 import { Op } from "sequelize";
-import { dayName } from "../../rules/dates.js";
+import { addDays, dayName } from "../../rules/dates.js";
 import { deadlineOf, standingOn, statusChoices } from "../../rules/disputes.js";
 import { conflict } from "../utils/errors.js";
 
@@ -38,6 +38,15 @@ export async function moveDeadlines({ db, today, zone }, scorecard) {
 	const deadline = deadlineOf(scorecard, zone);
 	for (const dispute of await db.disputes.matching({ scorecardId: scorecard.id })) {
 		await db.disputes.update(dispute, { deadline, ...standingOn(today, { ...dispute, deadline }) });
+	}
+}
+
+// In another zone a scorecard may have been published on another date.
+export async function rezoneDeadlines(station) {
+	const { db, today } = station;
+	const recent = await db.disputes.find({ deadline: { [Op.gte]: addDays(today, -2) } });
+	for (const id of new Set(recent.map(({ scorecardId }) => scorecardId))) {
+		await moveDeadlines(station, await db.scorecards.get(id));
 	}
 }
 

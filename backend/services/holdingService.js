@@ -36,11 +36,11 @@ export async function beginHolding(station, shift, vehicleId) {
 	});
 }
 
-export async function endHolding(station, assignment, releaseReason) {
+export async function endHolding(station, assignment, releaseReason, since = station.timestamp) {
 	const { actor, db, timestamp } = station;
 	const holding = await openHolding(station, assignment);
-	// Someone who declined never had the keys, however late the answer arrives.
-	const end = releaseReason === "declined" ? holding.heldFrom : timestamp;
+	// A decline entered after the shift corrects the record: they never came.
+	const end = releaseReason === "declined" && since >= holding.heldUntil ? holding.heldFrom : since;
 	await db.vanHoldings.update(holding, {
 		heldUntil: [holding.heldFrom, end, holding.heldUntil].sort()[1],
 		releasedAt: timestamp,
@@ -49,10 +49,8 @@ export async function endHolding(station, assignment, releaseReason) {
 	});
 }
 
-// Follows a shift whose times, or whose station's zone, changed.
 export async function moveHolding(station, shift) {
 	const holding = await openHolding(station, shift);
-	if (!holding) return;
 	const span = spanOf(shift, station.zone);
 	const beganWithSwap = holding.heldFrom === holding.assignedAt;
 	if (beganWithSwap) span.heldFrom = [span.heldFrom, holding.heldFrom, span.heldUntil].sort()[1];

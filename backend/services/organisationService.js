@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { toTimestamp } from "../../rules/dates.js";
+import { dateIn, toTimestamp } from "../../rules/dates.js";
 import { DEFAULT_SHIFT_TYPES } from "../../rules/schedule.js";
 import { Changes } from "../sync/changes.js";
 import { forbidden, Refusal } from "../utils/errors.js";
 import { addAccount } from "./accountService.js";
 import { ensureThread } from "./chatService.js";
-import { moveHolding } from "./holdingService.js";
+import { rezoneDeadlines } from "./disputeService.js";
 import { hashNewPassword } from "./passwordService.js";
-import { shiftsNotStarted } from "./scheduleService.js";
+import { rezoneShifts } from "./scheduleService.js";
 import { openSession } from "./sessionService.js";
 import { cancelSetupCodes, describeEntrance, isSetupCode } from "./setupService.js";
 import { addShiftType } from "./shiftTypeService.js";
@@ -59,9 +59,11 @@ export async function foundOrganisation(server, details, caller = { isAtServer: 
 
 export async function editOrganisation(station, changes) {
 	const organisation = await station.db.organisations.update(station.organisation, changes);
-	if (organisation.timeZone !== station.zone) {
-		const moved = { ...station, zone: organisation.timeZone };
-		for (const shift of await shiftsNotStarted(station)) await moveHolding(moved, shift);
+	const zone = organisation.timeZone;
+	if (zone !== station.zone) {
+		const moved = { ...station, zone, today: dateIn(zone, station.now) };
+		await rezoneShifts(moved, station.zone);
+		await rezoneDeadlines(moved);
 	}
 	return organisation;
 }

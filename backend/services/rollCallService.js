@@ -24,7 +24,14 @@ export async function applyStatus(station, before, changes) {
 	const { rollCalls } = station.db;
 	const [was, is] = [before, changes].map(({ status }) => status === "declined");
 	if (is && !was) {
-		const freed = await takeVan(station, before, "declined");
+		// A driver who declined in time never had the keys, however late the answer arrives. One whom
+		// staff stand down during the shift had them until then.
+		const freed = await takeVan(
+			station,
+			before,
+			"declined",
+			changes.overrideAt ?? changes.respondedAt,
+		);
 		await announce(station, before, "can't make it on");
 		return rollCalls.update(before, { ...changes, freedVehicleId: freed?.vehicleId ?? null });
 	}

@@ -1,44 +1,36 @@
 import { Op } from "sequelize";
-import { addDays, dayName, daysBetween } from "../../rules/dates.js";
-import { hasStarted, windowState } from "../../rules/rollCall.js";
-import { planWeekCopy } from "../../rules/schedule.js";
+import { addDays, dateIn, dayName, daysBetween } from "../../rules/dates.js";
+import { hasStarted } from "../../rules/rollCall.js";
+import { mustAnswerAgain, planWeekCopy, UNANSWERED } from "../../rules/schedule.js";
 import { conflict, invalid } from "../utils/errors.js";
 import { ensureThread, tellEmployee } from "./chatService.js";
 import { addDayRow, dayRow } from "./dayRows.js";
-import { moveHolding } from "./holdingService.js";
 import { applyStatus } from "./rollCallService.js";
-import { takeVan } from "./vanService.js";
+import { moveVanWith, takeVan } from "./vanService.js";
 
 async function addShift(station, { date, employeeId, shiftTypeId, start, end }) {
 	await addDayRow(station, "rollCalls", { date, employeeId });
 	return addDayRow(station, "scheduleEntries", { date, employeeId, shiftTypeId, start, end });
 }
 
-async function askAgain(station, before, shift) {
+async function askAgain(station, rollCall, before, shift) {
 	const { now, timestamp, zone } = station;
-	const rollCall = await dayRow(station, "rollCalls", shift);
-	// Someone who has not been asked yet has nothing to be told.
-	const wasAsked = rollCall.status !== "pending" || windowState(before, zone, now) !== "upcoming";
-	if (!wasAsked) return;
-	await applyStatus(station, rollCall, {
-		status: "pending",
-		respondedAt: null,
-		arrivedLate: false,
-		overrideBy: null,
-		overrideAt: null,
-		shiftChangedAt: timestamp,
-	});
-	const change = `now starts at ${shift.start}, not ${before.start}`;
-	const text = `Your shift on ${dayName(shift.date)} ${change}. Please answer the roll call again.`;
-	await tellEmployee(station, shift.employeeId, text);
+	await applyStatus(station, rollCall, { ...UNANSWERED, shiftChangedAt: timestamp });
+	const news = `Your shift on ${dayName(shift.date)} now starts at ${shift.start}, not ${before.start}.`;
+	const request = hasStarted(shift, zone, now)
+		? "It has already started, so please contact the station."
+		: "Please answer the roll call again.";
+	await tellEmployee(station, shift.employeeId, `${news} ${request}`);
 }
 
 export async function changeShift(station, before, changes) {
-	const shift = await station.db.scheduleEntries.update(before, changes);
-	await moveHolding(station, shift);
-	// Correcting the record of a shift in the past leaves its answer alone.
-	const isPast = [before, shift].every((each) => hasStarted(each, station.zone, station.now));
-	if (shift.start !== before.start && !isPast) await askAgain(station, before, shift);
+	const { db, now, zone } = station;
+	const shift = await db.scheduleEntries.update(before, changes);
+	await moveVanWith(station, shift);
+	const rollCall = await dayRow(station, "rollCalls", shift);
+	if (mustAnswerAgain({ before, shift, status: rollCall.status, zone, now })) {
+		await askAgain(station, rollCall, before, shift);
+	}
 	return shift;
 }
 
@@ -75,6 +67,24 @@ export async function clearShift(station, row) {
 export async function shiftsNotStarted({ db, now, today, zone }, where) {
 	const shifts = await db.scheduleEntries.find({ ...where, date: { [Op.gte]: today } });
 	return shifts.filter((shift) => !hasStarted(shift, zone, now));
+}
+
+// Follows a change of the station's zone. Shifts keep their clock times, so one that had started
+// may lie ahead again.
+export async function rezoneShifts(station, formerZone) {
+	const { db, now, zone } = station;
+	const ahead = await shiftsNotStarted(station);
+	const former = { ...station, zone: formerZone, today: dateIn(formerZone, now) };
+	const overtaken = (await shiftsNotStarted(former)).filter((shift) =>
+		hasStarted(shift, zone, now),
+	);
+	for (const shift of [...ahead, ...overtaken]) await moveVanWith(station, shift);
+	for (const shift of ahead.filter((each) => hasStarted(each, formerZone, now))) {
+		const rollCall = await dayRow(station, "rollCalls", shift);
+		if (rollCall.status === "noResponse" && !rollCall.overrideBy) {
+			await db.rollCalls.update(rollCall, { status: "pending" });
+		}
+	}
 }
 
 export async function copyWeek(station, { from, to }) {

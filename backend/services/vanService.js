@@ -1,9 +1,10 @@
 // Every way of giving or taking a van ends in giveVan or takeVan, so all keep the same rules.
 import { dayName } from "../../rules/dates.js";
+import { hasStarted } from "../../rules/rollCall.js";
 import { buildDay, isOffTheRoad, planFill } from "../../rules/vans.js";
 import { conflict } from "../utils/errors.js";
 import { addDayRow, dayRow } from "./dayRows.js";
-import { beginHolding, endHolding } from "./holdingService.js";
+import { beginHolding, endHolding, moveHolding } from "./holdingService.js";
 
 const nameOf = async ({ db }, employeeId) => (await db.employees.require(employeeId)).fullName;
 
@@ -36,12 +37,24 @@ async function giveVan(station, { date, employeeId, vehicleId }) {
 	return addDayRow(station, "vanAssignments", { date, employeeId, vehicleId });
 }
 
-// Gives the assignment that ended, or null when the person had no van.
-export async function takeVan(station, { date, employeeId }, reason = "changed") {
+// Gives the assignment that ended, or null when the person had no van. `since` is when they
+// stopped having it, if that was before now.
+export async function takeVan(station, { date, employeeId }, reason = "changed", since) {
 	const assignment = await dayRow(station, "vanAssignments", { date, employeeId });
 	if (!assignment) return null;
-	await endHolding(station, assignment, reason);
+	await endHolding(station, assignment, reason, since);
 	return station.db.vanAssignments.remove(assignment);
+}
+
+// Follows a shift whose times, or whose station's zone, changed. Only a shift under way keeps a van
+// that is off the road, so one that now lies ahead gives it up.
+export async function moveVanWith(station, shift) {
+	const assignment = await dayRow(station, "vanAssignments", shift);
+	if (!assignment) return;
+	const vehicle = await station.db.vehicles.get(assignment.vehicleId);
+	if (isOffTheRoad(vehicle) && !hasStarted(shift, station.zone, station.now)) {
+		await takeVan(station, shift, vehicle.status);
+	} else await moveHolding(station, shift);
 }
 
 export async function assignVan(station, { date, employeeId, vehicleId }) {
