@@ -9,7 +9,6 @@ export function openSqlite(file) {
 	// The default skips most syncs in WAL mode, and a power cut would lose acknowledged writes.
 	handle.pragma("synchronous = FULL");
 	handle.pragma("foreign_keys = ON");
-	handle.pragma("temp_store = MEMORY");
 	// Erased rows are overwritten, not merely unlinked.
 	handle.pragma("secure_delete = ON");
 	const statements = new Map();

@@ -17,12 +17,10 @@ const GRANTS = Object.fromEntries(
 	ROLES.map((role) => [
 		role,
 		new Map(
-			Object.entries(VISIBILITY)
-				.filter(([kind]) => MODELS[kind])
-				.map(([kind, { grants }]) => [
-					kind,
-					grants.filter(({ to }) => to.includes(role)).map((grant) => compile(kind, grant)),
-				]),
+			Object.entries(VISIBILITY).map(([kind, { grants }]) => [
+				kind,
+				grants.filter(({ to }) => to.includes(role)).map((grant) => compile(kind, grant)),
+			]),
 		),
 	]),
 );

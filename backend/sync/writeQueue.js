@@ -47,7 +47,23 @@ export function createWriteQueue({ database, afterWrite, onCommit, log }) {
 			batch.lastVersion = changes.version;
 			if (change.kind === "organisations") batch.organisation = change.after;
 		}
-		return result;
+		job.settle = () => job.resolve(result);
+	}
+
+	async function runInSavepoint(run, job, batch) {
+		await run("SAVEPOINT job", []);
+		try {
+			await runJob(run, job, batch);
+		} catch (error) {
+			job.settle = () => job.reject(error);
+			try {
+				await run("ROLLBACK TO SAVEPOINT job", []);
+			} catch {
+				// Some faults, such as a full disk, have ended the whole transaction.
+				throw error;
+			}
+		}
+		await run("RELEASE SAVEPOINT job", []);
 	}
 
 	async function runBatch(run, orgId, jobs) {
@@ -62,21 +78,9 @@ export function createWriteQueue({ database, afterWrite, onCommit, log }) {
 			changes: new Changes(),
 		};
 
-		for (const job of jobs) {
-			await run("SAVEPOINT job", []);
-			try {
-				const result = await runJob(run, job, batch);
-				job.settle = () => job.resolve(result);
-			} catch (error) {
-				job.settle = () => job.reject(error);
-				// A prelude has no savepoint of its own, and some faults end the whole transaction.
-				if (job.prelude) throw error;
-				await Promise.resolve()
-					.then(() => run("ROLLBACK TO SAVEPOINT job", []))
-					.catch(() => Promise.reject(error));
-			}
-			await run("RELEASE SAVEPOINT job", []);
-		}
+		// A write that is alone needs no savepoint: if it fails, the whole transaction is undone.
+		const attempt = jobs.length > 1 ? runInSavepoint : runJob;
+		for (const job of jobs) await attempt(run, job, batch);
 		if (batch.lastVersion > lastVersion) {
 			const sql = `UPDATE organisations SET "lastVersion" = $2 WHERE id = $1`;
 			await run(sql, [orgId, batch.lastVersion]);
