@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-export function memoryStorage(items = new Map()) {
+function memoryStorage(items = new Map()) {
 	return {
 		items,
 		getItem: async (key) => items.get(key) ?? null,

@@ -21,6 +21,10 @@ export function matchesQuery(query, ...texts) {
 		.every((word) => haystack.includes(word));
 }
 
+// A choice's options, from a table of looks such as { open: { label, icon, tone } }.
+export const optionsOf = (looks, values = Object.keys(looks)) =>
+	values.map((value) => ({ value, label: looks[value].label }));
+
 export const roleLabels = {
 	owner: "Owner",
 	manager: "Operations manager",

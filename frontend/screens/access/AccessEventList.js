@@ -1,9 +1,10 @@
+import { compareText } from "../../../rules/naturalOrder.js";
 import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
+import { useStationTime } from "../../components/useStationTime.js";
 import { useConnection, useRecords, useTable } from "../../store/hooks.js";
 import { useOlder } from "../../store/useOlder.js";
 import { describeAccessEvent } from "./accessEvents.js";
-import { useStationTime } from "./useStationTime.js";
 
 const PAGE = 100;
 
@@ -15,7 +16,7 @@ function EventRow({ event }) {
 
 const renderRow = (event) => <EventRow event={event} />;
 
-const newestFirst = (a, b) => b.at.localeCompare(a.at) || b.version - a.version;
+const newestFirst = (a, b) => compareText(b.at, a.at) || b.version - a.version;
 
 // `show` is "changes", "signIns" or undefined for both.
 export function AccessEventList({ employeeId, show, header }) {

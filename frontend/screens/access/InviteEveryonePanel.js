@@ -7,9 +7,9 @@ import { Section } from "../../components/Section.js";
 import { SwitchRow } from "../../components/SwitchRow.js";
 import { Txt } from "../../components/Txt.js";
 import { useViewer } from "../../store/hooks.js";
+import { useOnlineAction } from "../../store/useOnlineAction.js";
 import { plural } from "../../utils/words.js";
 import { SlipsSheet } from "./SlipsSheet.js";
-import { useOnlineAction } from "./useOnlineAction.js";
 
 function summaryOf(waiting, unreachable) {
 	const people = (count) => plural(count, "person has", "people have");

@@ -8,13 +8,13 @@ import { Notice } from "../../components/Notice.js";
 import { RecordList } from "../../components/RecordList.js";
 import { Section } from "../../components/Section.js";
 import { Txt } from "../../components/Txt.js";
+import { useStationTime } from "../../components/useStationTime.js";
 import { useViewer } from "../../store/hooks.js";
 import { roleLabels } from "../../utils/words.js";
 import { InviteEveryonePanel } from "./InviteEveryonePanel.js";
 import { InviteForm } from "./InviteForm.js";
 import { useAccessActions } from "./useAccessActions.js";
 import { useAccessRoster } from "./useAccessRoster.js";
-import { useStationTime } from "./useStationTime.js";
 
 function PendingInvite({ person, act }) {
 	const { role } = useViewer();

@@ -7,10 +7,10 @@ import { Section } from "../../components/Section.js";
 import { Sheet } from "../../components/Sheet.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useRecord, useToday } from "../../store/hooks.js";
+import { useAnswer } from "../../store/useAnswer.js";
+import { useOnlineAction } from "../../store/useOnlineAction.js";
 import { relativeDate } from "../../utils/dates.js";
 import { plural } from "../../utils/words.js";
-import { useAnswer } from "./useAnswer.js";
-import { useOnlineAction } from "./useOnlineAction.js";
 
 function Consequences({ hasAccess, sessions, invites, shiftDates, vans }) {
 	const today = useToday();

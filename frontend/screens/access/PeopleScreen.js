@@ -12,12 +12,12 @@ import { SearchBox } from "../../components/SearchBox.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { TopPage } from "../../components/TopPage.js";
 import { Txt } from "../../components/Txt.js";
+import { useStationTime } from "../../components/useStationTime.js";
 import { useIsWide } from "../../theme/index.js";
 import { matchesQuery, plural, roleLabels } from "../../utils/words.js";
 import { STATE_CHIPS } from "./accessWords.js";
 import { useAccessRoster } from "./useAccessRoster.js";
 import { useLastSeen } from "./useLastSeen.js";
-import { useStationTime } from "./useStationTime.js";
 
 const ROLE_FILTERS = [
 	{ value: null, label: "Any role" },

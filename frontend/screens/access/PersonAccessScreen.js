@@ -5,6 +5,7 @@ import { InnerPage } from "../../components/InnerPage.js";
 import { Notice } from "../../components/Notice.js";
 import { Placeholder } from "../../components/Placeholder.js";
 import { Section } from "../../components/Section.js";
+import { useStationTime } from "../../components/useStationTime.js";
 import { useConnection, useViewer } from "../../store/hooks.js";
 import { roleLabels } from "../../utils/words.js";
 import { AccessEventList } from "./AccessEventList.js";
@@ -13,7 +14,6 @@ import { PersonActions } from "./PersonActions.js";
 import { PersonCard } from "./PersonCard.js";
 import { useAccessRoster } from "./useAccessRoster.js";
 import { useLastSeen } from "./useLastSeen.js";
-import { useStationTime } from "./useStationTime.js";
 
 function Summary({ person: { employee, user, invite, state } }) {
 	const stationTime = useStationTime();

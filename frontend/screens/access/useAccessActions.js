@@ -2,10 +2,10 @@ import { useState } from "react";
 import { inviteTerms } from "../../../rules/access.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
 import { useNotify } from "../../context/NotifyContext.js";
+import { useOnlineAction } from "../../store/useOnlineAction.js";
 import { roleLabels } from "../../utils/words.js";
 import { ROLE_SCOPES } from "./accessWords.js";
 import { CodeSheet } from "./CodeSheet.js";
-import { useOnlineAction } from "./useOnlineAction.js";
 
 // Each gives { request, question?, done?, shows? } for one person of the roster.
 const ACTIONS = {

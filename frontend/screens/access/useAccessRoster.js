@@ -3,8 +3,7 @@ import { accessRoster } from "../../../rules/access.js";
 import { toTimestamp } from "../../../rules/dates.js";
 import { isErased } from "../../../rules/deletion.js";
 import { useNow, useRecords } from "../../store/hooks.js";
-
-const byName = new Intl.Collator("en").compare;
+import { compareNames } from "../../utils/compareNames.js";
 
 export function useAccessRoster() {
 	const employees = useRecords("employees");
@@ -15,7 +14,7 @@ export function useAccessRoster() {
 		() =>
 			accessRoster({ employees, users, invites }, toTimestamp(now))
 				.filter(({ employee }) => !isErased(employee))
-				.sort((a, b) => byName(a.employee.fullName, b.employee.fullName)),
+				.sort((a, b) => compareNames(a.employee.fullName, b.employee.fullName)),
 		[employees, users, invites, now],
 	);
 }

@@ -1,5 +1,6 @@
 import { OptionSheet } from "../../components/OptionSheet.js";
 import { useRecords, useViewer } from "../../store/hooks.js";
+import { compareNames } from "../../utils/compareNames.js";
 import { roleLabels } from "../../utils/words.js";
 import { useChatNames } from "./useChatNames.js";
 
@@ -12,7 +13,7 @@ export function NewThreadSheet(props) {
 	const options = useRecords("users")
 		.filter(({ id, active }) => active && id !== viewer?.id)
 		.map(({ id, role }) => ({ value: id, role, label: nameOf(id), caption: roleLabels[role] }))
-		.sort((a, b) => isDriver(a) - isDriver(b) || a.label.localeCompare(b.label))
+		.sort((a, b) => isDriver(a) - isDriver(b) || compareNames(a.label, b.label))
 		.map((option) => ({ ...option, avatar: option.label }));
 
 	return (

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { daysBetween } from "../../../rules/dates.js";
 import { DELETION_DAYS, deletionDueOn, ERASED_NAME, isErased } from "../../../rules/deletion.js";
+import { compareText } from "../../../rules/naturalOrder.js";
 import { Button } from "../../components/Button.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Row } from "../../components/Layout.js";
@@ -15,6 +16,7 @@ import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useOrganisation, useRecord, useRecords, useToday } from "../../store/hooks.js";
 import { deleting } from "../../store/writes.js";
 import { space } from "../../theme/index.js";
+import { compareNames } from "../../utils/compareNames.js";
 import { dateAndTime, fullDate } from "../../utils/dates.js";
 import { plural, roleLabels } from "../../utils/words.js";
 import { requestDeletion } from "./requestDeletion.js";
@@ -23,7 +25,7 @@ const isPending = ({ status }) => status === "pending";
 
 const mostUrgentFirst = (a, b) =>
 	isPending(b) - isPending(a) ||
-	(isPending(a) ? 1 : -1) * a.requestedAt.localeCompare(b.requestedAt);
+	(isPending(a) ? 1 : -1) * compareText(a.requestedAt, b.requestedAt);
 
 function countdownOf(daysLeft) {
 	if (daysLeft < 0) {
@@ -128,7 +130,7 @@ function RecordRequestSheet({ requests, onClose }) {
 	const options = useRecords("employees")
 		.filter((person) => !isErased(person))
 		.filter(({ id }) => !requests.some(({ employeeId }) => employeeId === id))
-		.sort((a, b) => a.fullName.localeCompare(b.fullName))
+		.sort((a, b) => compareNames(a.fullName, b.fullName))
 		.map(({ id, fullName, role, status }) => ({
 			value: id,
 			label: fullName,

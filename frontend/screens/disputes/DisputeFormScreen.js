@@ -9,6 +9,7 @@ import { SubmitButton } from "../../components/form/SubmitButton.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Panel } from "../../components/Panel.js";
+import { WithRecord } from "../../components/WithRecord.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useOrganisation, useTable, useToday } from "../../store/hooks.js";
 import { useOlder } from "../../store/useOlder.js";
@@ -16,7 +17,6 @@ import { creating } from "../../store/writes.js";
 import { useDriverOptions } from "../scorecards/useDriverOptions.js";
 import { useNameOf } from "../scorecards/useNameOf.js";
 import { newestWeekFirst, weekName } from "../scorecards/weeks.js";
-import { WithRecord } from "../scorecards/WithRecord.js";
 import { CaseFields } from "./CaseFields.js";
 import { timeLeft } from "./wording.js";
 

@@ -14,12 +14,12 @@ import { Section } from "../../components/Section.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { SyncMark } from "../../components/SyncMark.js";
 import { Txt } from "../../components/Txt.js";
+import { WithRecord } from "../../components/WithRecord.js";
 import { useAbilities, useClient, useOrganisation, useToday } from "../../store/hooks.js";
 import { patching } from "../../store/writes.js";
 import { dateAndTime, fullDate } from "../../utils/dates.js";
 import { useNameOf } from "../scorecards/useNameOf.js";
 import { weekName } from "../scorecards/weeks.js";
-import { WithRecord } from "../scorecards/WithRecord.js";
 import { CaseFields } from "./CaseFields.js";
 import { disputeLooks, isCountingDown, timeLeft } from "./wording.js";
 

@@ -7,6 +7,7 @@ import { Panel } from "../../components/Panel.js";
 import { Segmented } from "../../components/Segmented.js";
 import { Txt } from "../../components/Txt.js";
 import { useClient } from "../../store/hooks.js";
+import { optionsOf } from "../../utils/words.js";
 import { NewPasswordField } from "./NewPasswordField.js";
 
 const WAYS = {
@@ -35,7 +36,7 @@ const WAYS = {
 	},
 };
 
-const WAY_OPTIONS = Object.entries(WAYS).map(([value, { label }]) => ({ value, label }));
+const WAY_OPTIONS = optionsOf(WAYS);
 
 export function SignInForms({ link, onSignedIn }) {
 	const client = useClient();

@@ -1,5 +1,6 @@
 import { toTimestamp } from "../../../rules/dates.js";
 import { vehicleSchema } from "../../../rules/schemas/vans.js";
+import { AbsentPage } from "../../components/AbsentPage.js";
 import { SubmitButton } from "../../components/form/SubmitButton.js";
 import { TextField } from "../../components/form/TextField.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
@@ -8,7 +9,6 @@ import { Panel } from "../../components/Panel.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useRecord, useRecords } from "../../store/hooks.js";
 import { creating, patching } from "../../store/writes.js";
-import { AbsentPage } from "./AbsentPage.js";
 
 const RESOURCE = { kind: "vehicles", path: "/vehicles" };
 

@@ -1,6 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { openDamage } from "../../../rules/incidents.js";
+import { AbsentPage } from "../../components/AbsentPage.js";
 import { Button } from "../../components/Button.js";
 import { FilterPills } from "../../components/FilterPills.js";
 import { IconButton } from "../../components/IconButton.js";
@@ -19,7 +20,6 @@ import { plural } from "../../utils/words.js";
 import { ReportButton } from "../incidents/reports/ReportButton.js";
 import { useNames } from "../incidents/useNames.js";
 import { VanOutline } from "../incidents/VanOutline.js";
-import { AbsentPage } from "./AbsentPage.js";
 import { HistoryRow } from "./HistoryRow.js";
 import { useStatusChange } from "./useStatusChange.js";
 import { useVanHistory } from "./useVanHistory.js";

@@ -10,7 +10,8 @@ import { useConfirm } from "../../context/ConfirmContext.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useClient } from "../../store/hooks.js";
 import { deleting } from "../../store/writes.js";
-import { optionsOf, stageLooks } from "./looks.js";
+import { optionsOf } from "../../utils/words.js";
+import { stageLooks } from "./looks.js";
 import { queueSave } from "./writes.js";
 
 const kind = "applications";

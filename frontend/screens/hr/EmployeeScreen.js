@@ -15,10 +15,10 @@ import { Txt } from "../../components/Txt.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useRecord, useRecordsWhere, useViewer } from "../../store/hooks.js";
+import { useOnlineAction } from "../../store/useOnlineAction.js";
 import { fullDate } from "../../utils/dates.js";
 import { roleLabels } from "../../utils/words.js";
 import { LeavingSheet } from "../access/LeavingSheet.js";
-import { useOnlineAction } from "../access/useOnlineAction.js";
 import { statusLooks } from "./looks.js";
 import { MissingEmployee } from "./MissingEmployee.js";
 

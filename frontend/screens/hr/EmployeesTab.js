@@ -6,8 +6,8 @@ import { RecordList } from "../../components/RecordList.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { useRecords } from "../../store/hooks.js";
-import { matchesQuery, roleLabels } from "../../utils/words.js";
-import { optionsOf, statusLooks } from "./looks.js";
+import { matchesQuery, optionsOf, roleLabels } from "../../utils/words.js";
+import { statusLooks } from "./looks.js";
 
 const FILTERS = {
 	current: ({ status }) => status !== "terminated",

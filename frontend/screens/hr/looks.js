@@ -17,5 +17,4 @@ export const postingLook = ({ open }) =>
 		? { label: "Open", icon: "radio-button-on", tone: "green" }
 		: { label: "Closed", icon: "lock-closed", tone: "neutral" };
 
-export const optionsOf = (looks, values = Object.keys(looks)) =>
-	values.map((value) => ({ value, label: looks[value].label }));
+export { optionsOf } from "../../utils/words.js";

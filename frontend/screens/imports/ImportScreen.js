@@ -6,7 +6,7 @@ import { Panel } from "../../components/Panel.js";
 import { Placeholder } from "../../components/Placeholder.js";
 import { Segmented } from "../../components/Segmented.js";
 import { Txt } from "../../components/Txt.js";
-import { plural } from "../../utils/words.js";
+import { optionsOf, plural } from "../../utils/words.js";
 import { ChosenFile } from "./ChosenFile.js";
 import { importKinds } from "./importKinds.js";
 import { ImportPreview } from "./ImportPreview.js";
@@ -14,7 +14,7 @@ import { ImportReport } from "./ImportReport.js";
 import { useImport } from "./useImport.js";
 import { WeekQuestion } from "./WeekQuestion.js";
 
-const KIND_OPTIONS = Object.entries(importKinds).map(([value, { label }]) => ({ value, label }));
+const KIND_OPTIONS = optionsOf(importKinds);
 
 function ColumnGuide({ about }) {
 	return (

@@ -9,9 +9,9 @@ import { useStationForm } from "../../components/form/useStationForm.js";
 import { Notice } from "../../components/Notice.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useConnection, useRecord, useRecordsWhere } from "../../store/hooks.js";
-import { plural } from "../../utils/words.js";
+import { optionsOf, plural } from "../../utils/words.js";
 import { changeVanStatus } from "../fleet/changeVanStatus.js";
-import { optionsOf, OUTCOME_LOOKS } from "./incidentWords.js";
+import { OUTCOME_LOOKS } from "./incidentWords.js";
 import { changeIncident } from "./incidentWrites.js";
 
 const sheetSchema = closingSchema.extend({

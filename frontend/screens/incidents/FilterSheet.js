@@ -8,8 +8,9 @@ import { DateField } from "../../components/form/MomentField.js";
 import { SelectField } from "../../components/form/SelectField.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
 import { Row } from "../../components/Layout.js";
+import { optionsOf } from "../../utils/words.js";
 import { usePeopleOptions, useVanOptions } from "./choices.js";
-import { optionsOf, SEVERITY_LOOKS, TYPE_LOOKS } from "./incidentWords.js";
+import { SEVERITY_LOOKS, TYPE_LOOKS } from "./incidentWords.js";
 
 export const FILTERS = ["vehicleId", "employeeId", "type", "severity", "from", "to"];
 

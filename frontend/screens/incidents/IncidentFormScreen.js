@@ -1,6 +1,6 @@
 import { photoUrl } from "../../../rules/schemas/fields.js";
+import { AbsentPage } from "../../components/AbsentPage.js";
 import { useConnection, useRecord } from "../../store/hooks.js";
-import { AbsentPage } from "../fleet/AbsentPage.js";
 import { IncidentForm } from "./IncidentForm.js";
 import { useIncident } from "./useIncident.js";
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { AbsentPage } from "../../components/AbsentPage.js";
 import { Button } from "../../components/Button.js";
 import { DetailRow } from "../../components/DetailRow.js";
 import { IconButton } from "../../components/IconButton.js";
@@ -13,7 +14,6 @@ import { SyncMark } from "../../components/SyncMark.js";
 import { Txt } from "../../components/Txt.js";
 import { useClient, useRecord } from "../../store/hooks.js";
 import { space, useIsWide } from "../../theme/index.js";
-import { AbsentPage } from "../fleet/AbsentPage.js";
 import { VAN_STATUSES } from "../fleet/vanStatuses.js";
 import { ReplacementSheet } from "../vans/ReplacementSheet.js";
 import { CloseSheet } from "./CloseSheet.js";

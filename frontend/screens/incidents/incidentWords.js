@@ -39,9 +39,6 @@ export const AREA_NAMES = {
 	rightRear: "Right rear",
 };
 
-export const optionsOf = (looks) =>
-	Object.entries(looks).map(([value, { label }]) => ({ value, label }));
-
 export const areaList = (areas) => areas.map((area) => AREA_NAMES[area]).join(", ");
 
 // A station has one currency, so an amount names none.

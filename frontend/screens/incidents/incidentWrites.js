@@ -13,7 +13,7 @@ const SERVER_DEFAULTS = {
 
 export const photosPathOf = (id) => `${PATH}/${id}/photos`;
 
-export const creationOf = (outbox, id) =>
+const creationOf = (outbox, id) =>
 	outbox.find(({ request }) => request?.path === PATH && request.body.id === id);
 
 // Whatever follows an incident that is still on this device waits for it.

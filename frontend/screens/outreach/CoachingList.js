@@ -7,14 +7,8 @@ import { Column, Row } from "../../components/Layout.js";
 import { Panel } from "../../components/Panel.js";
 import { RecordList } from "../../components/RecordList.js";
 import { Txt } from "../../components/Txt.js";
-import {
-	useClient,
-	useOrganisation,
-	useRecordsWhere,
-	useTable,
-	useToday,
-} from "../../store/hooks.js";
-import { dateAndTime } from "../../utils/dates.js";
+import { useStationTime } from "../../components/useStationTime.js";
+import { useClient, useRecordsWhere, useTable } from "../../store/hooks.js";
 import { TierChip } from "../scorecards/TierChip.js";
 import { useNameOf } from "../scorecards/useNameOf.js";
 import { useWeek } from "../scorecards/useWeek.js";
@@ -22,8 +16,7 @@ import { weekName } from "../scorecards/weeks.js";
 import { DraftSheet } from "./DraftSheet.js";
 
 function useContactNote({ id, employeeId }) {
-	const today = useToday();
-	const { timeZone } = useOrganisation();
+	const stationTime = useStationTime();
 	const isReachable = useRecordsWhere("users", "employeeId", employeeId).some(
 		(user) => user.active,
 	);
@@ -31,7 +24,7 @@ function useContactNote({ id, employeeId }) {
 	const last = sent.sort((a, b) => compareText(a.sentAt, b.sentAt)).at(-1);
 	if (!isReachable) return { isReachable, note: "No active account. Give them access first." };
 	if (last?.pending) return { isReachable, note: "Waiting to send" };
-	return { isReachable, note: last && `Sent: ${dateAndTime(last.sentAt, timeZone, today)}` };
+	return { isReachable, note: last && `Sent: ${stationTime(last.sentAt)}` };
 }
 
 function CoachingCard({ scorecard, fullName, onDraft }) {

@@ -2,23 +2,22 @@ import { compareText } from "../../../rules/naturalOrder.js";
 import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
 import { Txt } from "../../components/Txt.js";
-import { useClient, useOrganisation, useRecords, useTable, useToday } from "../../store/hooks.js";
-import { dateAndTime } from "../../utils/dates.js";
+import { useStationTime } from "../../components/useStationTime.js";
+import { useClient, useRecords, useTable } from "../../store/hooks.js";
+import { useOlderOnRequest } from "../../store/useOlderOnRequest.js";
 import { useNameOf } from "../scorecards/useNameOf.js";
-import { useOlderOnRequest } from "../scorecards/useOlderOnRequest.js";
 
 export function SentList() {
 	const client = useClient();
 	const nameOf = useNameOf();
-	const today = useToday();
-	const { timeZone } = useOrganisation();
+	const stationTime = useStationTime();
 	const users = useTable("users");
 	const sent = [...useRecords("outreach")].sort((a, b) => compareText(b.sentAt, a.sentAt));
 	const older = useOlderOnRequest("outreach", "/outreach");
 
 	function renderRow(outreach) {
 		const sender = users[outreach.sentBy];
-		const when = dateAndTime(outreach.sentAt, timeZone, today);
+		const when = stationTime(outreach.sentAt);
 		return (
 			<ListRow
 				title={nameOf(outreach)}

@@ -13,6 +13,7 @@ import { InnerPage } from "../../components/InnerPage.js";
 import { Panel } from "../../components/Panel.js";
 import { Placeholder } from "../../components/Placeholder.js";
 import { Txt } from "../../components/Txt.js";
+import { WithRecord } from "../../components/WithRecord.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import {
@@ -26,7 +27,6 @@ import { addingScorecard, deletingScorecard, editingScorecard } from "./scorecar
 import { useDriverOptions } from "./useDriverOptions.js";
 import { useNameOf } from "./useNameOf.js";
 import { weekName } from "./weeks.js";
-import { WithRecord } from "./WithRecord.js";
 
 // Deadlines count whole days, so the form asks only for the day of publication.
 const formSchema = scorecardSchema

@@ -2,6 +2,7 @@ import { daysLeftUntil, deadlineOf } from "../../../rules/disputes.js";
 import { Button } from "../../components/Button.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Txt } from "../../components/Txt.js";
+import { WithRecord } from "../../components/WithRecord.js";
 import { useAbilities, useOrganisation, useToday } from "../../store/hooks.js";
 import { useOlder } from "../../store/useOlder.js";
 import { fullDate } from "../../utils/dates.js";
@@ -9,7 +10,6 @@ import { DisputeSection } from "../disputes/DisputeSection.js";
 import { timeLeft } from "../disputes/wording.js";
 import { ScorecardDetails } from "./ScorecardDetails.js";
 import { useNameOf } from "./useNameOf.js";
-import { WithRecord } from "./WithRecord.js";
 
 function ScorecardPage({ scorecard, navigation }) {
 	const { id } = scorecard;

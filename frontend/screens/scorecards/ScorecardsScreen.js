@@ -3,7 +3,7 @@ import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
 import { TopPage } from "../../components/TopPage.js";
 import { useClient, useRecords } from "../../store/hooks.js";
-import { useOlderOnRequest } from "./useOlderOnRequest.js";
+import { useOlderOnRequest } from "../../store/useOlderOnRequest.js";
 import { newestWeekFirst, weekName, weekSummary } from "./weeks.js";
 
 // A snapshot holds two years of weeks, so a shorter list is the whole of it.

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { ListRow } from "../../components/ListRow.js";
 import { StatusChip } from "../../components/StatusChip.js";
-import { useAbilities, useOrganisation, useRecord, useToday } from "../../store/hooks.js";
-import { dateAndTime } from "../../utils/dates.js";
+import { useStationTime } from "../../components/useStationTime.js";
+import { useAbilities, useRecord } from "../../store/hooks.js";
 import { useChatNames } from "../chat/useChatNames.js";
 import { VAN_STATUSES } from "../fleet/vanStatuses.js";
 import { TierChip } from "../scorecards/TierChip.js";
@@ -73,8 +73,7 @@ export const VehicleResult = memo(function VehicleResult({ record }) {
 
 export const MessageResult = memo(function MessageResult({ record }) {
 	const navigation = useNavigation();
-	const { timeZone } = useOrganisation();
-	const today = useToday();
+	const stationTime = useStationTime();
 	const { nameOf, describe } = useChatNames();
 	const { id: messageId, threadId, senderId, sentAt, text } = record;
 	const thread = useRecord("threads", threadId);
@@ -85,7 +84,7 @@ export const MessageResult = memo(function MessageResult({ record }) {
 			icon="chatbubble-outline"
 			tone="neutral"
 			title={text.slice(0, 300)}
-			caption={joined(nameOf(senderId), where, dateAndTime(sentAt, timeZone, today))}
+			caption={joined(nameOf(senderId), where, stationTime(sentAt))}
 			onPress={() => navigation.navigate("Thread", { threadId, messageId })}
 		/>
 	);

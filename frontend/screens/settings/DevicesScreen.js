@@ -5,11 +5,11 @@ import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { Txt } from "../../components/Txt.js";
+import { useStationTime } from "../../components/useStationTime.js";
 import { useNotify } from "../../context/NotifyContext.js";
+import { useAnswer } from "../../store/useAnswer.js";
+import { useOnlineAction } from "../../store/useOnlineAction.js";
 import { plural } from "../../utils/words.js";
-import { useAnswer } from "../access/useAnswer.js";
-import { useOnlineAction } from "../access/useOnlineAction.js";
-import { useStationTime } from "../access/useStationTime.js";
 
 const PATH = "/auth/sessions";
 

@@ -6,16 +6,10 @@ import { InnerPage } from "../../components/InnerPage.js";
 import { Column, Row } from "../../components/Layout.js";
 import { RecordList } from "../../components/RecordList.js";
 import { Txt } from "../../components/Txt.js";
+import { useStationTime } from "../../components/useStationTime.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
-import {
-	useClient,
-	useConnection,
-	useOrganisation,
-	useOutbox,
-	useToday,
-} from "../../store/hooks.js";
+import { useClient, useConnection, useOutbox } from "../../store/hooks.js";
 import { space } from "../../theme/index.js";
-import { dateAndTime } from "../../utils/dates.js";
 import { plural } from "../../utils/words.js";
 
 function stateOf({ failure, progress, unsaved }) {
@@ -27,8 +21,7 @@ function stateOf({ failure, progress, unsaved }) {
 function UnsentRow({ entry }) {
 	const client = useClient();
 	const confirm = useConfirm();
-	const { timeZone } = useOrganisation();
-	const today = useToday();
+	const stationTime = useStationTime();
 	const { id, label = "A change", failure, queuedAt } = entry;
 
 	async function discard() {
@@ -57,7 +50,7 @@ function UnsentRow({ entry }) {
 				<Txt variant="caption" tone={failure || entry.unsaved ? "red" : "text"}>
 					{stateOf(entry)}
 				</Txt>
-				{Boolean(queuedAt) && <Txt variant="caption">{dateAndTime(queuedAt, timeZone, today)}</Txt>}
+				{Boolean(queuedAt) && <Txt variant="caption">{stationTime(queuedAt)}</Txt>}
 				<Row wrap style={styles.actions}>
 					{failure && (
 						<Button

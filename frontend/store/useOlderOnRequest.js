@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useOlder } from "../../store/useOlder.js";
+import { useOlder } from "./useOlder.js";
 
 // RecordList's props for a list that goes past the snapshot only when "Load older" is pressed.
 export function useOlderOnRequest(kind, path, query) {

@@ -1,9 +1,9 @@
 import { useRef, useState } from "react";
-import { useClient } from "../../store/hooks.js";
+import { useClient } from "./hooks.js";
 
 const NEEDS_CONNECTION = "This needs a connection, and the server cannot be reached. Try again.";
 
-// Access changes never wait in the outbox: whoever makes one must know that it has happened.
+// For a change that must not wait in the outbox, as whoever makes it must know that it happened.
 // `send(request)` gives the answer, or null with `error` set.
 export function useOnlineAction(onError) {
 	const client = useClient();

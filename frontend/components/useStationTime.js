@@ -1,6 +1,6 @@
 import { useCallback } from "react";
-import { useOrganisation, useToday } from "../../store/hooks.js";
-import { dateAndTime } from "../../utils/dates.js";
+import { useOrganisation, useToday } from "../store/hooks.js";
+import { dateAndTime } from "../utils/dates.js";
 
 // Gives a function that words a timestamp on the station's clock, after an optional lead-in:
 // "Today, 17:05" or "Seen today, 17:05".

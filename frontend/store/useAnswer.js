@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from "react";
-import { useClient, useConnection } from "../../store/hooks.js";
+import { useClient, useConnection } from "./hooks.js";
 
 // Reads something that no snapshot holds, and again when the connection returns.
 // Gives { answer, error, reload }; the last answer stays while a new one is on its way.
