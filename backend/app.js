@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import compression from "compression";
 import express from "express";
 import { answerError, routeOf } from "./middleware/answerError.js";
@@ -5,6 +6,9 @@ import { securityHeaders } from "./middleware/securityHeaders.js";
 import { webApp } from "./middleware/webApp.js";
 import { apiRouter } from "./routes/index.js";
 import { notFound } from "./utils/errors.js";
+
+// On a snapshot, half the time of the defaults for under a tenth more bytes.
+const QUICKLY = { level: 3, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } } };
 
 // Devices correct their clocks by the first header, and know by it that the answer is ours.
 function stampAnswer(_request, response, next) {
@@ -27,7 +31,7 @@ export function createApp(server) {
 	app.set("etag", false);
 	app.set("trust proxy", server.settings.trustedProxies);
 	if (server.log.isLevelEnabled("debug")) app.use(logAnswers(server.log));
-	app.use(securityHeaders(server.settings), stampAnswer, compression());
+	app.use(securityHeaders(server.settings), stampAnswer, compression(QUICKLY));
 	app.use(apiRouter(server), webApp());
 	app.use((_request, _response, next) => next(notFound("route")));
 	app.use(answerError(server.log));

@@ -4,6 +4,8 @@ import { Sequelize } from "sequelize";
 import { openSqlite, sequelizeDriver } from "./sqliteConnection.js";
 
 const IDLE_READERS = 4;
+const CHECKPOINT_WHEN_IDLE_MS = 2000;
+const CHECKPOINT_AT_PAGES = 10_000;
 
 export const embeddedFile = (dataDir) => join(dataDir, "station.sqlite");
 
@@ -41,7 +43,18 @@ export function openEmbeddedEngine({ dataDir }) {
 		lastWrite = turn.catch(() => {});
 		return turn;
 	}
-	const write = (work) => inTurn(() => transact(writer, "BEGIN IMMEDIATE", work));
+
+	// A commit is safe once it is in the log. Copying the log into the database would double a large
+	// write's time, so that waits for a lull. One that fails, as on a full disk, is tried again later.
+	writer.handle.pragma(`wal_autocheckpoint = ${CHECKPOINT_AT_PAGES}`);
+	const checkpoint = () =>
+		inTurn(() => writer.handle.pragma("wal_checkpoint(PASSIVE)")).catch(() => {});
+	const lull = setTimeout(checkpoint, CHECKPOINT_WHEN_IDLE_MS).unref();
+
+	function write(work) {
+		lull.refresh();
+		return inTurn(() => transact(writer, "BEGIN IMMEDIATE", work));
+	}
 
 	return {
 		sequelize,
@@ -81,6 +94,7 @@ export function openEmbeddedEngine({ dataDir }) {
 		lock() {},
 
 		async close() {
+			clearTimeout(lull);
 			await lastWrite;
 			for (const { handle } of [...readers, lookups, writer]) handle.close();
 		},

@@ -2,6 +2,25 @@ import Sqlite from "better-sqlite3";
 
 const toSqlite = (value) => (typeof value === "boolean" ? Number(value) : value);
 
+function prepare(handle, sql) {
+	const statement = handle.prepare(sql);
+	if (!statement.reader) {
+		return (bound) => {
+			statement.run(bound);
+			return [];
+		};
+	}
+	// Building rows here from arrays is a third quicker than having the library build them.
+	const names = statement.columns().map(({ name }) => name);
+	statement.raw();
+	return (bound) =>
+		statement.all(bound).map((cells) => {
+			const row = {};
+			for (let index = 0; index < names.length; index += 1) row[names[index]] = cells[index];
+			return row;
+		});
+}
+
 // One connection. `run` takes SQL with $1, $2… as PostgreSQL does, and gives the rows.
 export function openSqlite(file) {
 	const handle = new Sqlite(file);
@@ -15,13 +34,11 @@ export function openSqlite(file) {
 
 	function run(sql, values) {
 		// SQL that comes with no list of values has them written in, and seldom repeats.
-		const statement = statements.get(sql) ?? handle.prepare(sql);
-		if (values) statements.set(sql, statement);
+		const execute = statements.get(sql) ?? prepare(handle, sql);
+		if (values) statements.set(sql, execute);
 		const bound = {};
 		values?.forEach((value, index) => (bound[index + 1] = toSqlite(value)));
-		if (statement.reader) return statement.all(bound);
-		statement.run(bound);
-		return [];
+		return execute(bound);
 	}
 
 	return { handle, run };

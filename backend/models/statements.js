@@ -23,8 +23,7 @@ export function statementsFor(kind, columns) {
 			(names) =>
 				`SELECT * FROM ${table} WHERE "orgId" = $1 AND ${equalities(names, 2).join(" AND ")}`,
 		),
-		insert: `INSERT INTO ${table} (${columns.map(quoted)}) VALUES (${places})
-			ON CONFLICT (id) DO NOTHING RETURNING id`,
+		insert: `INSERT INTO ${table} (${columns.map(quoted)}) VALUES (${places})`,
 		update: byColumns(
 			(names) =>
 				`UPDATE ${table} SET version = $2, ${equalities(names, 3)} WHERE id = $1 RETURNING *`,

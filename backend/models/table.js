@@ -14,6 +14,10 @@ const withoutUndefined = (where) =>
 			.map((key) => [key, where[key]]),
 	);
 
+// As SQLite says it, and as PostgreSQL does.
+const isTakenId = ({ code, constraint }) =>
+	code === "SQLITE_CONSTRAINT_PRIMARYKEY" || constraint?.endsWith("_pkey");
+
 export class Table {
 	constructor(model, selectSql, scope) {
 		this.model = model;
@@ -81,11 +85,14 @@ export class Table {
 		row.orgId = this.scope.orgId;
 		row.version = this.scope.version;
 
-		const inserted = await this.scope.run(
-			sql.insert,
-			columns.map((name) => this.#encode(name, row[name])),
-		);
-		if (inserted.length === 0) throw conflict("idTaken", "That id is already in use.");
+		try {
+			await this.scope.run(
+				sql.insert,
+				columns.map((name) => this.#encode(name, row[name])),
+			);
+		} catch (error) {
+			throw isTakenId(error) ? conflict("idTaken", "That id is already in use.") : error;
+		}
 		this.#record(null, row);
 		return row;
 	}
