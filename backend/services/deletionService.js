@@ -35,7 +35,8 @@ export async function recordRequest(station, { id, ...person }) {
 	const { db, timestamp } = station;
 	const employee = await subjectOf(station, person);
 	const employeeId = employee.id;
-	const [earlier] = await db.deletionRequests.matching({ employeeId, status: "pending" });
+	const [earlier] = await db.deletionRequests.matching({ employeeId });
+	if (earlier?.status === "done") throw alreadyErased();
 	const [user] = await db.users.matching({ employeeId });
 	if (earlier) return db.deletionRequests.update(earlier, { userId: user?.id });
 
