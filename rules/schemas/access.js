@@ -18,7 +18,7 @@ const timeZone = requiredText(64, "Choose a time zone").refine(
 	"Choose a time zone, such as America/New_York",
 );
 
-export const givenPassword = z
+const givenPassword = z
 	.string({ error: "Enter your password" })
 	.min(1, "Enter your password")
 	.max(1000, "That is too long to be a password");

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { date, id, oneOf, orBlank, photoUrl, text } from "./fields.js";
+import { date, id, oneOf, optionalText, orBlank, photoUrl } from "./fields.js";
 
 export const MESSAGE_LENGTH = 4000;
 
@@ -25,7 +25,7 @@ export const messageSchema = z
 	.object({
 		clientId: id(),
 		threadId: id(),
-		text: text(MESSAGE_LENGTH).optional(),
+		text: optionalText(MESSAGE_LENGTH),
 		photoUrl: orBlank(photoUrl()),
 	})
 	.refine((message) => message.text || message.photoUrl, {

@@ -11,6 +11,10 @@ export const text = (max, error = "Enter text") =>
 
 export const requiredText = (max, error) => text(max, error).min(1, error);
 
+// Text that may be left out. Null clears it, as "" does.
+export const optionalText = (max) =>
+	z.preprocess((value) => (value === null ? "" : value), text(max)).optional();
+
 // A cleared form field arrives as "".
 export const orBlank = (schema) =>
 	z.preprocess((value) => (value === "" ? null : value), schema.nullable()).optional();

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { oneOf, requiredText } from "./fields.js";
 
-export const GUIDE_CATEGORIES = ["delivery", "safety", "other"];
+const GUIDE_CATEGORIES = ["delivery", "safety", "other"];
 
 export const GUIDE_TOO_LARGE = "The guide is over the limit of 200 KB. Split it in two.";
 

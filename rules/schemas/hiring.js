@@ -1,18 +1,18 @@
 import { z } from "zod";
-import { flag, id, oneOf, personName, requiredText, text, timestamp } from "./fields.js";
+import { flag, id, oneOf, optionalText, personName, requiredText, timestamp } from "./fields.js";
 
 export const STAGES = ["new", "interview", "offer", "hired", "rejected"];
 
 export const postingSchema = z.object({
 	title: requiredText(120, "Enter a title"),
-	description: text(8000).optional(),
+	description: optionalText(8000),
 	open: flag().optional(),
 });
 
 export const applicationSchema = z.object({
 	postingId: id("Choose a posting"),
 	name: personName(),
-	contact: text(254).optional(),
+	contact: optionalText(254),
 	stage: oneOf(STAGES).optional(),
 	appliedAt: timestamp().optional(),
 });

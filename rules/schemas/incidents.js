@@ -7,7 +7,16 @@ import {
 	OUTCOMES,
 	SEVERITIES,
 } from "../incidents.js";
-import { date, id, oneOf, orBlank, photoUrl, requiredText, text, timestamp } from "./fields.js";
+import {
+	date,
+	id,
+	oneOf,
+	optionalText,
+	orBlank,
+	photoUrl,
+	requiredText,
+	timestamp,
+} from "./fields.js";
 
 export const TOO_MANY_PHOTOS = `An incident holds at most ${MOST_PHOTOS} photos`;
 
@@ -22,7 +31,7 @@ export const closingSchema = z.object({
 			.max(10_000_000, COST_ERROR)
 			.multipleOf(0.01, "Use at most two decimals"),
 	),
-	claimReference: text(80).optional(),
+	claimReference: optionalText(80),
 });
 
 export const incidentSchema = z.object({

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { DISPUTE_STATUSES } from "../disputes.js";
 import { METRICS } from "../scores.js";
 import { MESSAGE_LENGTH } from "./chat.js";
-import { date, id, oneOf, requiredText, text, timestamp } from "./fields.js";
+import { date, id, oneOf, optionalText, requiredText, timestamp } from "./fields.js";
 
 function figure({ name, most, whole }) {
 	const error = `Enter a ${whole ? "whole number" : "number"} from 0 to ${most.toLocaleString("en-US")}`;
@@ -28,7 +28,7 @@ export const disputeSchema = z.object({
 	scorecardId: id("Choose a week"),
 	metric: metricName(),
 	reason: requiredText(500, "Say why the figure is wrong"),
-	note: text(4000).optional(),
+	note: optionalText(4000),
 });
 
 export const disputeEditSchema = disputeSchema
@@ -48,6 +48,6 @@ export const draftRequestSchema = z.object({
 export const outreachSchema = z.object({
 	employeeId: id("Choose a driver"),
 	scorecardId: id("Choose a scorecard"),
-	draft: text(MESSAGE_LENGTH).optional(),
+	draft: optionalText(MESSAGE_LENGTH),
 	sentText: requiredText(MESSAGE_LENGTH, "Write a message"),
 });

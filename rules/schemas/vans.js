@@ -1,16 +1,16 @@
 import { z } from "zod";
 import { VEHICLE_STATUSES } from "../vans.js";
-import { id, oneOf, requiredText, text } from "./fields.js";
+import { id, oneOf, optionalText, requiredText } from "./fields.js";
 
 const MOST_CHANGES = 5000;
 
 export const vehicleSchema = z.object({
 	name: requiredText(60, "Name the van"),
 	plate: requiredText(20, "Enter the plate"),
-	vin: text(32).toUpperCase().optional(),
-	type: text(80).optional(),
+	vin: optionalText(32).overwrite((vin) => vin?.toUpperCase()),
+	type: optionalText(80),
 	status: oneOf(VEHICLE_STATUSES).optional(),
-	statusReason: text(300).optional(),
+	statusReason: optionalText(300),
 });
 
 export const assignmentSchema = z.object({ vehicleId: id("Choose a van") });
