@@ -4,7 +4,7 @@ export const INVITE_DAYS = 7;
 export const RESET_CODE_HOURS = 24;
 
 // `user` is the person's account and `invite` their unused invite, where they have one.
-export function accessState({ employee, user, invite }, timestamp) {
+function accessState({ employee, user, invite }, timestamp) {
 	if (employee.status === "terminated") return "terminated";
 	if (user) return user.active ? "active" : "disabled";
 	if (!invite) return "noAccount";

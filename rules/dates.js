@@ -8,6 +8,9 @@ export const DAY = 24 * HOUR;
 
 export const toTimestamp = (instant) => new Date(instant).toISOString();
 
+const CLOCK_DRIFT = 2 * MINUTE;
+export const isInFuture = (instant, now) => instant > now + CLOCK_DRIFT;
+
 // The same few dates and minutes are asked for over and over, and a zone look-up goes through Intl.
 function remembered(work) {
 	const known = new Map();

@@ -1,4 +1,4 @@
-import { dateIn, MINUTE } from "./dates.js";
+import { dateIn } from "./dates.js";
 import { compareText } from "./naturalOrder.js";
 
 export const INCIDENT_TYPES = ["collision", "damage", "mechanical", "other"];
@@ -21,11 +21,7 @@ export const DAMAGE_AREAS = [
 	"rightRear",
 ];
 
-const CLOCK_DRIFT = 2 * MINUTE;
-
 export const FUTURE_TIME = "That time is in the future";
-
-export const isInFuture = (instant, now) => instant > now + CLOCK_DRIFT;
 
 // `from` and `to` are the station's dates, both included. Any other filter is a field's value.
 export function fitsFilters(incident, { from, to, ...fields }, zone) {

@@ -1,10 +1,8 @@
-import { addDays, dayName, instantOf, MINUTE } from "./dates.js";
+import { addDays, dayName, instantOf, isInFuture } from "./dates.js";
 
 export const OPENS_AT = "17:00";
 export const ROLL_CALL_STATUSES = ["pending", "confirmed", "declined", "noResponse"];
 export const ANSWERS = ["confirmed", "declined"];
-
-const CLOCK_DRIFT = 2 * MINUTE;
 
 // A shift is a schedule entry: { date, start, end }.
 export const shiftStartsAt = (shift, zone) => instantOf(shift.date, shift.start, zone);
@@ -26,8 +24,6 @@ export function statusAt(rollCall, shift, zone, now) {
 	const status = rollCall?.status ?? "pending";
 	return status === "pending" && hasStarted(shift, zone, now) ? "noResponse" : status;
 }
-
-export const isInFuture = (instant, now) => instant > now + CLOCK_DRIFT;
 
 // Why a driver's own answer cannot count, as { code, message }, or null when it can.
 // seenStart is the start time that was on their screen, when the device tells it.

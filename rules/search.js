@@ -4,8 +4,8 @@ export const QUERY_LENGTH = 200;
 export const MOST_RESULTS = 20;
 const MOST_TERMS = 8;
 
-export const WHOLE_WORDS = 0;
-export const PREFIXES = 1;
+const WHOLE_WORDS = 0;
+const PREFIXES = 1;
 
 const WORD = /[\p{L}\p{N}]+/gu;
 const EDGE_PUNCTUATION = /^["'(“¿¡]+|["')”.,;:!?]+$/g;

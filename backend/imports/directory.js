@@ -4,7 +4,10 @@ const MOST_ALIKE = 50;
 // Finds records by the keys that each of `keys` makes of them, as an import changes them.
 export function openDirectory(records, keys) {
 	const shelves = new Map();
-	const labelOf = (by, record) => keys[by](record) && `${by}:${keys[by](record)}`;
+	function labelOf(by, record) {
+		const key = keys[by](record);
+		return key && `${by}:${key}`;
+	}
 	const labelsOf = (record) => Object.keys(keys).flatMap((by) => labelOf(by, record) || []);
 
 	function remember(record, before) {

@@ -1,6 +1,6 @@
 // An incident is never deleted, and every change to one goes on its timeline.
-import { dateIn, dayName, timeIn } from "../../rules/dates.js";
-import { FUTURE_TIME, isInFuture, MOST_PHOTOS } from "../../rules/incidents.js";
+import { dateIn, dayName, isInFuture, timeIn } from "../../rules/dates.js";
+import { FUTURE_TIME, MOST_PHOTOS } from "../../rules/incidents.js";
 import { TOO_MANY_PHOTOS } from "../../rules/schemas/incidents.js";
 import { invalid } from "../utils/errors.js";
 import { alertStaff } from "./chatService.js";

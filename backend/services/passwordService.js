@@ -22,7 +22,7 @@ async function isCommon(password) {
 	return (await (commonPasswords ??= loadCommonPasswords())).has(folded);
 }
 
-export const hashPassword = (password) => bcrypt.hash(password, COST);
+const hashPassword = (password) => bcrypt.hash(password, COST);
 
 export async function hashNewPassword(password) {
 	if (await isCommon(password)) {

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { dateIn, instantOf, timeIn } from "../../../rules/dates.js";
-import { FUTURE_TIME, isInFuture } from "../../../rules/incidents.js";
+import { dateIn, instantOf, isInFuture, timeIn } from "../../../rules/dates.js";
+import { FUTURE_TIME } from "../../../rules/incidents.js";
 import { date, timeOfDay } from "../../../rules/schemas/fields.js";
 import { incidentSchema } from "../../../rules/schemas/incidents.js";
 
