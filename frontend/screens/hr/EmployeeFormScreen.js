@@ -9,8 +9,8 @@ import { InnerPage } from "../../components/InnerPage.js";
 import { Panel } from "../../components/Panel.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useRecord, useRecords, useViewer } from "../../store/hooks.js";
-import { roleLabels } from "../../utils/words.js";
-import { optionsOf, statusLooks } from "./looks.js";
+import { optionsOf, roleLabels } from "../../utils/words.js";
+import { statusLooks } from "./looks.js";
 import { MissingEmployee } from "./MissingEmployee.js";
 import { queueSave } from "./writes.js";
 

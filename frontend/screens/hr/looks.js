@@ -16,5 +16,3 @@ export const postingLook = ({ open }) =>
 	open
 		? { label: "Open", icon: "radio-button-on", tone: "green" }
 		: { label: "Closed", icon: "lock-closed", tone: "neutral" };
-
-export { optionsOf } from "../../utils/words.js";
