@@ -10,7 +10,7 @@ import { newSafetyCopy } from "./safetyCopies.js";
 //   write(work)         work(run) commits or not as a whole
 //   lock(run, name)     inside a write, waits for others that hold the same name
 //   changeSchema(work)  work(sequelize) commits or not as a whole, in one process at a time
-export const openEngine = (settings) =>
+const openEngine = (settings) =>
 	settings.databaseUrl ? openPostgresEngine(settings) : openEmbeddedEngine(settings);
 
 export async function withEngine(settings, work) {

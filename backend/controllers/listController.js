@@ -39,7 +39,7 @@ function afterCursor(kind, { by, newestFirst }, cursor) {
 }
 
 // One page of the rows that the actor may see, as { items, next }. `list` is a route's.
-export async function readPage(station, kind, list, { limit = 200, after, ...filters }) {
+async function readPage(station, kind, list, { limit = 200, after, ...filters }) {
 	const { actor, db } = station;
 	const { by = "id", newestFirst, where = (given) => given } = list;
 	const filter = Object.entries(filters).filter(([, value]) => value !== undefined);
