@@ -1,4 +1,4 @@
-// TRIAL_RUNS=1000 gives the full trial.
+// TRIAL_RUNS=1000 gives the full trial. TRIAL_FROM is the first seed, to share it between processes.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
@@ -11,6 +11,7 @@ import { networkDevice } from "../testing/networkDevice.js";
 import { selectMirrored } from "./selectors.js";
 
 const RUNS = Number(process.env.TRIAL_RUNS ?? 10);
+const FROM = Number(process.env.TRIAL_FROM ?? 0);
 const RUNS_PER_STATION = 5;
 const STEPS = 30;
 
@@ -126,9 +127,9 @@ async function checkRun(yard, { devices, marked }) {
 describe("several devices with dropped sockets, lost answers, restarts and role changes", () => {
 	const api = useTestServer();
 	let yard;
-	for (let seed = 0; seed < RUNS; seed += 1) {
+	for (let seed = FROM; seed < FROM + RUNS; seed += 1) {
 		it(`end equal to a fresh snapshot, with no write lost or doubled (seed ${seed})`, async (t) => {
-			if (seed % RUNS_PER_STATION === 0) yard = await buildYard(api);
+			if ((seed - FROM) % RUNS_PER_STATION === 0) yard = await buildYard(api);
 			const run = await playRun(api, yard, seed);
 			t.after(() => Promise.all(run.devices.map(({ client }) => client.stop())));
 			await checkRun(yard, run);
