@@ -1,4 +1,5 @@
 import { PASSWORD } from "../backend/testing/stationBuilder.js";
+import { webLink } from "../rules/accessLinks.js";
 import { button, field, heading, signIn, storedText } from "./support/access.js";
 import { expect, expectAccessible, PHONE, test } from "./support/fixtures.js";
 
@@ -175,4 +176,27 @@ test("an unsent decline waits for its own author, whoever signs in between", asy
 	await owner.must("delete", `/users/${second.user.id}/sessions`);
 	await signIn(phone, first);
 	await expect.poll(statuses).toEqual(["declined", "confirmed"]);
+});
+
+test("an invite link opened while signed in says so, and works after signing out", async ({
+	station,
+	openDevice,
+}) => {
+	const email = "new.driver@example.com";
+	const { code } = await station.owner.create("/invites", { email, role: "driver" });
+	const path = webLink({ server: "", purpose: "invite", code, email });
+	const page = await openDevice({ as: await station.addPerson("dispatcher"), path, width: PHONE });
+	await expect(page.getByText(`Sign out to use the invite for ${email}.`)).toBeVisible();
+	await expectAccessible(page);
+	await button(page, "Ignore the link").click();
+	await expect(heading(page, "Dashboard")).toBeVisible();
+	expect(page.url()).not.toContain(code);
+
+	await page.goto(path);
+	await button(page, "Sign out").click();
+	await expect(field(page, "Code")).toHaveValue(code);
+	await field(page, "Choose a password").fill(PASSWORD);
+	await button(page, "Join and sign in").click();
+	await expect(heading(page, "Home")).toBeVisible();
+	await expect(page.getByRole("dialog")).toBeHidden();
 });

@@ -1,5 +1,9 @@
 import { useSyncExternalStore } from "react";
 
+// Held apart from the address, which changes on the way to Sign in.
+let fragment = window.location.hash.slice(1);
+window.addEventListener("hashchange", () => (fragment = window.location.hash.slice(1)));
+
 function subscribe(onChange) {
 	window.addEventListener("hashchange", onChange);
 	return () => window.removeEventListener("hashchange", onChange);
@@ -13,5 +17,5 @@ function forget() {
 }
 
 export function useLinkFragment() {
-	return [useSyncExternalStore(subscribe, () => window.location.hash.slice(1)), forget];
+	return [useSyncExternalStore(subscribe, () => fragment), forget];
 }

@@ -1,4 +1,6 @@
 import { SIGN_IN_PATH } from "../../../rules/accessLinks.js";
+// Reads the link that opened the app, before navigation rewrites the address.
+import "../../navigation/useLinkFragment";
 
 export const screens = [
 	{
@@ -16,3 +18,5 @@ export const screens = [
 		load: () => import("./CreateOrganisationScreen.js"),
 	},
 ];
+
+export const loadBackground = () => import("./Background.js");

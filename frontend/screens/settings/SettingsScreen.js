@@ -1,48 +1,13 @@
-import { Button } from "../../components/Button.js";
 import { DetailRow } from "../../components/DetailRow.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Section } from "../../components/Section.js";
 import { Segmented } from "../../components/Segmented.js";
 import { TopPage } from "../../components/TopPage.js";
 import { appearanceOptions, useAppearance } from "../../context/AppearanceContext.js";
-import { useConfirm } from "../../context/ConfirmContext.js";
-import {
-	useAbilities,
-	useClient,
-	useOrganisation,
-	useOutbox,
-	useRecord,
-	useSession,
-} from "../../store/hooks.js";
-import { plural } from "../../utils/words.js";
+import { useAbilities, useOrganisation, useRecord, useSession } from "../../store/hooks.js";
 import { PersonCard } from "../access/PersonCard.js";
 import { RequestDeletionRow } from "../deletion/RequestDeletionRow.js";
-
-const NAMED_CHANGES = 3;
-
-function unsentQuestion(outbox) {
-	const labels = outbox.slice(0, NAMED_CHANGES).map(({ label }) => `• ${label}`);
-	if (outbox.length > NAMED_CHANGES) labels.push(`• and ${outbox.length - NAMED_CHANGES} more`);
-	return {
-		title: `${plural(outbox.length, "change has", "changes have")} not been sent`,
-		text: ["Signing out now discards:", ...labels].join("\n"),
-		confirmLabel: "Discard and sign out",
-		cancelLabel: "Stay signed in",
-		destructive: true,
-	};
-}
-
-function SignOutButton() {
-	const client = useClient();
-	const confirm = useConfirm();
-	const outbox = useOutbox();
-
-	async function signOut() {
-		if (outbox.length === 0 || (await confirm(unsentQuestion(outbox)))) await client.signOut();
-	}
-
-	return <Button variant="destructive" icon="log-out-outline" label="Sign out" onPress={signOut} />;
-}
+import { SignOutButton } from "./SignOutButton.js";
 
 export function SettingsScreen({ navigation }) {
 	const { viewer, server } = useSession();
@@ -77,7 +42,7 @@ export function SettingsScreen({ navigation }) {
 					icon="phone-portrait-outline"
 					tone="violet"
 					title="Signed-in devices"
-					caption="Sign out a phone or a computer from here"
+					caption="Sign one out from here"
 					{...opening("Devices")}
 				/>
 			</Section>
@@ -95,7 +60,7 @@ export function SettingsScreen({ navigation }) {
 						icon="business-outline"
 						tone="green"
 						title="Station settings"
-						caption="Name, time zone, week and overrides"
+						caption="Name, time zone and rules"
 						{...opening("StationSettings")}
 					/>
 				)}
