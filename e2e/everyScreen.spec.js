@@ -43,8 +43,9 @@ for (const { role, width, colorScheme } of VISITS) {
 		for (const screen of SCREENS[role].split(/\s+/)) {
 			await test.step(screen, async () => {
 				const path = `/app/${screen.replace(/:(\w+)/, (_name, kind) => records[kind][0].id)}`;
-				await page.goto(path, { waitUntil: "networkidle" });
+				await page.goto(path);
 				await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
+				await expect(page.getByRole("progressbar")).toHaveCount(0);
 				expect.soft(new URL(page.url()).pathname).toBe(path);
 				expect.soft(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
 				if (process.env.SCREENSHOT_DIR) {
