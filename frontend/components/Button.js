@@ -17,7 +17,9 @@ export function Button({ label, icon, variant = "filled", small, busy, onPress, 
 	const ink = INKS[variant];
 
 	return (
-		<Animated.View style={[style, { transform: [{ scale }] }]}>
+		<Animated.View
+			style={[variant === "destructive" && styles.ground, style, { transform: [{ scale }] }]}
+		>
 			<Touchable
 				label={label}
 				aria-busy={busy}
@@ -47,6 +49,8 @@ export function Button({ label, icon, variant = "filled", small, busy, onPress, 
 }
 
 const useStyles = themedStyles((colors) => ({
+	// A tint straight on the paper page turns muddy.
+	ground: { borderRadius: radius.button, backgroundColor: colors.card },
 	button: {
 		minHeight: 52,
 		paddingHorizontal: space.xl,

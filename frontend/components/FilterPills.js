@@ -15,6 +15,8 @@ export function FilterPills({ label = "Filter", options, value, onChange, wrap, 
 					icon={option.icon}
 					count={option.count}
 					disabled={disabled || option.disabled}
+					// A choice on a card needs a field's outline to show, most of all in the dark.
+					outlined={wrap}
 					selected={option.value === value}
 					onPress={() => onChange(option.value)}
 				/>

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { space, themedStyles } from "../theme/index.js";
+import { space, themedStyles, useRoomFor } from "../theme/index.js";
 import { Avatar } from "./Avatar.js";
 import { Icon } from "./Icon.js";
 import { IconTile } from "./IconTile.js";
@@ -24,26 +24,34 @@ export function ListRow({
 	...rest
 }) {
 	const styles = useStyles();
+	const bodyRoom = useRoomFor(150);
+	const wordsRoom = useRoomFor(100);
 	const Body = onPress ? Touchable : View;
 	return (
 		<View style={[styles.row, highlighted && styles.highlighted]}>
-			<Body style={styles.body} {...(onPress && { onPress: () => onPress() })} {...rest}>
+			<Body
+				style={[styles.body, bodyRoom]}
+				{...(onPress && { onPress: () => onPress() })}
+				{...rest}
+			>
 				{leading}
 				{avatar !== undefined && <Avatar name={avatar} />}
 				{icon && <IconTile icon={icon} tone={tone} />}
-				<View style={styles.words}>
-					<Txt variant="strong" numberOfLines={2}>
-						{title}
-					</Txt>
-					{Boolean(caption) && (
-						<Txt variant="caption" numberOfLines={2}>
-							{caption}
+				<View style={styles.middle}>
+					<View style={wordsRoom}>
+						<Txt variant="strong" numberOfLines={2}>
+							{title}
 						</Txt>
-					)}
-					{children}
+						{Boolean(caption) && (
+							<Txt variant="caption" numberOfLines={2}>
+								{caption}
+							</Txt>
+						)}
+						{children}
+					</View>
+					{row && <SyncMark row={row} compact />}
+					{trailing}
 				</View>
-				{row && <SyncMark row={row} compact />}
-				{trailing}
 				{chevron && <Icon name="chevron-forward" size={16} />}
 			</Body>
 			{actions && <View style={styles.actions}>{actions}</View>}
@@ -52,10 +60,9 @@ export function ListRow({
 }
 
 const useStyles = themedStyles((colors) => ({
-	row: { flexDirection: "row", alignItems: "center" },
+	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
 	highlighted: { backgroundColor: colors.inset, boxShadow: `inset 3px 0 0 ${colors.fill}` },
 	body: {
-		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.md,
@@ -63,6 +70,13 @@ const useStyles = themedStyles((colors) => ({
 		paddingHorizontal: space.lg,
 		paddingVertical: space.sm,
 	},
-	words: { flex: 1 },
+	middle: {
+		flex: 1,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		columnGap: space.md,
+		rowGap: space.xs,
+	},
 	actions: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingRight: space.sm },
 }));

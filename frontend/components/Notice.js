@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { radius, space, themedStyles } from "../theme/index.js";
+import { radius, space, themedStyles, useRoomFor } from "../theme/index.js";
 import { useTints } from "../theme/tints.js";
 import { Button } from "./Button.js";
 import { Icon } from "./Icon.js";
@@ -21,7 +21,7 @@ export function Notice({ tone = "blue", icon = toneIcons[tone], title, text, act
 		<View style={styles.ground}>
 			<View role={tone === "red" ? "alert" : "status"} style={[styles.notice, tints[tone]]}>
 				<Icon name={icon} tone={tone} />
-				<View style={styles.words}>
+				<View style={[styles.words, useRoomFor(110)]}>
 					{Boolean(title) && <Txt variant="strong">{title}</Txt>}
 					{Boolean(text) && (
 						<Txt variant="caption" tone="text">
@@ -40,6 +40,7 @@ const useStyles = themedStyles((colors) => ({
 	ground: { borderRadius: radius.button, backgroundColor: colors.card },
 	notice: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "center",
 		gap: space.md,
 		paddingHorizontal: space.md,
@@ -47,5 +48,5 @@ const useStyles = themedStyles((colors) => ({
 		borderRadius: radius.button,
 		borderWidth: 1,
 	},
-	words: { flex: 1, paddingVertical: space.xs },
+	words: { paddingVertical: space.xs },
 }));

@@ -3,7 +3,7 @@ import { Icon } from "./Icon.js";
 import { Touchable } from "./Touchable.js";
 import { Txt } from "./Txt.js";
 
-export function Pill({ label, icon, count, selected, disabled, onPress }) {
+export function Pill({ label, icon, count, selected, outlined, disabled, onPress }) {
 	const styles = useStyles();
 	const isCounted = count !== undefined;
 	return (
@@ -13,7 +13,7 @@ export function Pill({ label, icon, count, selected, disabled, onPress }) {
 			aria-checked={selected}
 			disabled={disabled}
 			onPress={onPress}
-			style={[styles.pill, selected && styles.selected]}
+			style={[styles.pill, outlined && styles.outlined, selected && styles.selected]}
 			hoverStyle={selected ? styles.selected : styles.hover}
 		>
 			{icon && <Icon name={icon} size={16} tone={selected ? "onFill" : "quiet"} />}
@@ -41,7 +41,8 @@ const useStyles = themedStyles((colors) => ({
 		borderColor: colors.hairline,
 		backgroundColor: colors.card,
 	},
+	outlined: { borderColor: colors.outline },
 	selected: { backgroundColor: colors.fill, borderColor: colors.fill },
-	hover: { borderColor: colors.outline },
+	hover: { borderColor: colors.outline, backgroundColor: colors.inset },
 	word: { fontWeight: "700" },
 }));

@@ -10,7 +10,7 @@ export function Section({ title, action, plain, children }) {
 	return (
 		<Column gap="sm">
 			{Boolean(title) && (
-				<Row spread style={styles.heading}>
+				<Row spread wrap style={styles.heading}>
 					<Txt variant="label" level={2}>
 						{title}
 					</Txt>

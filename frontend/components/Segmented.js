@@ -31,6 +31,7 @@ export function Segmented({ label, options, value, onChange, style }) {
 const useStyles = themedStyles((colors) => ({
 	track: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		padding: space.xxs,
 		borderRadius: radius.button,
 		borderWidth: 1,
@@ -42,7 +43,7 @@ const useStyles = themedStyles((colors) => ({
 		flexShrink: 1,
 		minHeight: TOUCH_TARGET,
 		justifyContent: "center",
-		paddingHorizontal: space.md,
+		paddingHorizontal: space.sm,
 		borderRadius: radius.field,
 		borderWidth: 1,
 		borderColor: "transparent",

@@ -5,12 +5,17 @@ import { useTints } from "../theme/tints.js";
 import { Icon } from "./Icon.js";
 import { Txt } from "./Txt.js";
 
-export const StatusChip = memo(function StatusChip({ label, icon, tone = "neutral" }) {
+export const StatusChip = memo(function StatusChip({ label, icon, tone = "neutral", shrinks }) {
 	const tints = useTints();
 	return (
-		<View style={[styles.chip, tints[tone]]}>
+		<View style={[styles.chip, tints[tone], shrinks && styles.shrinking]}>
 			{icon && <Icon name={icon} tone={tone} size={14} />}
-			<Txt variant="small" tone={tone}>
+			<Txt
+				variant="small"
+				tone={tone}
+				numberOfLines={shrinks ? 1 : undefined}
+				style={shrinks && styles.shrinking}
+			>
 				{label}
 			</Txt>
 		</View>
@@ -18,6 +23,7 @@ export const StatusChip = memo(function StatusChip({ label, icon, tone = "neutra
 });
 
 const styles = StyleSheet.create({
+	shrinking: { flexShrink: 1 },
 	chip: {
 		flexDirection: "row",
 		alignItems: "center",

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { space, useIsWide } from "../theme/index.js";
+import { space, useIsRoomy } from "../theme/index.js";
 import { IconTile } from "./IconTile.js";
 import { Panel } from "./Panel.js";
 import { Txt } from "./Txt.js";
 
 export function Tile({ icon, tone, figure, caption, hint, onPress }) {
 	return (
-		<Panel onPress={onPress} style={useIsWide() ? styles.quarter : styles.half}>
+		<Panel onPress={onPress} style={useIsRoomy() ? styles.quarter : styles.half}>
 			<IconTile icon={icon} tone={tone} />
 			<View>
 				<Txt variant="figure">{figure}</Txt>

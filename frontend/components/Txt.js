@@ -1,6 +1,9 @@
 import { Text } from "react-native";
 import { inkOf, themedStyles, type } from "../theme/index.js";
 
+// These start large. Doubled, a title would break in the middle of a word.
+const MOST_GROWTH = { display: 1.3, title: 1.3, figure: 1.5, heading: 1.5 };
+
 export function Txt({ variant = "body", tone, level, center, style, ...rest }) {
 	const styles = useStyles();
 	const inks = useInks();
@@ -8,6 +11,7 @@ export function Txt({ variant = "body", tone, level, center, style, ...rest }) {
 	return (
 		<Text
 			{...(level && { role: "heading", "aria-level": level })}
+			maxFontSizeMultiplier={MOST_GROWTH[variant]}
 			style={[
 				styles[variant],
 				inks[tone ?? (isQuiet ? "quiet" : "text")],

@@ -54,6 +54,10 @@ export function Sidebar({ state, navigation }) {
 	const organisation = useOrganisation();
 	const name = useRecord("employees", viewer?.employeeId)?.fullName;
 	const current = currentEntry(plan, state);
+	const groups = groupEntries(plan.entries);
+	const entryOf = (screen) => (
+		<Entry key={screen.name} screen={screen} current={screen === current} navigation={navigation} />
+	);
 
 	return (
 		<View
@@ -73,22 +77,16 @@ export function Sidebar({ state, navigation }) {
 				</View>
 			</Row>
 			<ScrollView contentContainerStyle={styles.groups}>
-				{groupEntries(plan.entries).map(({ title, screens }) => (
+				{groups.slice(0, -1).map(({ title, screens }) => (
 					<Column key={title} gap="none">
 						<Txt variant="label" style={styles.group}>
 							{title}
 						</Txt>
-						{screens.map((screen) => (
-							<Entry
-								key={screen.name}
-								screen={screen}
-								current={screen === current}
-								navigation={navigation}
-							/>
-						))}
+						{screens.map(entryOf)}
 					</Column>
 				))}
 			</ScrollView>
+			<View style={styles.pinned}>{groups.at(-1).screens.map(entryOf)}</View>
 		</View>
 	);
 }
@@ -101,7 +99,14 @@ const useStyles = themedStyles((colors) => ({
 		backgroundColor: colors.card,
 	},
 	brand: { padding: space.lg, paddingTop: space.xl },
-	groups: { gap: space.md, paddingHorizontal: space.sm, paddingBottom: space.lg },
+	groups: { gap: space.sm, paddingHorizontal: space.sm },
+	// The last group stays in view however low the window is.
+	pinned: {
+		paddingHorizontal: space.sm,
+		paddingVertical: space.xs,
+		borderTopWidth: 1,
+		borderColor: colors.hairline,
+	},
 	group: { paddingHorizontal: space.md, paddingBottom: space.xs },
 	entry: {
 		flexDirection: "row",

@@ -95,6 +95,9 @@ export function StationStack() {
 		headerBackButtonDisplayMode: "minimal",
 		// The library's own back link is smaller than a touch target in a browser.
 		...(isWeb && {
+			// A long title gives way to the buttons beside it.
+			headerTitleContainerStyle: { flexShrink: 1 },
+			headerRightContainerStyle: { flexBasis: "auto" },
 			headerLeft: () => (
 				<IconButton
 					icon="arrow-back"

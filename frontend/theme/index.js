@@ -6,6 +6,7 @@ export { inkOf } from "./palettes.js";
 export { pageWidths, radius, space, TOUCH_TARGET, type } from "./scales.js";
 
 const WIDE_FROM = 900;
+const ROOMY_FROM = 700;
 
 export const PaletteContext = createContext(palettes.light);
 
@@ -21,6 +22,18 @@ export function themedStyles(describe) {
 		sheets[colors.scheme] ??= StyleSheet.create(describe(colors));
 		return sheets[colors.scheme];
 	};
+}
+
+// Style for words that take the rest of a wrapping row. What stands beside them drops below
+// when they would get less than `width`, which grows with the reader's text size.
+export function useRoomFor(width) {
+	return { flexGrow: 1, flexShrink: 1, flexBasis: width * useWindowDimensions().fontScale };
+}
+
+// Whether a row has room for columns: on a tablet or wider, unless the text is large.
+export function useIsRoomy() {
+	const { width, fontScale } = useWindowDimensions();
+	return width >= ROOMY_FROM * fontScale;
 }
 
 export function useIsWide() {

@@ -1,9 +1,11 @@
+import { useRoomFor } from "../../theme/index.js";
 import { Column } from "../Layout.js";
 import { Txt } from "../Txt.js";
 
 export function FieldFrame({ label, optional, hint, error, grow, children }) {
+	const share = useRoomFor(120);
 	return (
-		<Column gap="xs" grow={grow}>
+		<Column gap="xs" style={grow && share}>
 			{Boolean(label) && <Txt variant="label">{optional ? `${label} (optional)` : label}</Txt>}
 			{children}
 			{error ? (

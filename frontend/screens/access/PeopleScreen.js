@@ -91,7 +91,7 @@ export function PeopleScreen({ navigation }) {
 	const withAccess = roster.filter((person) => person.state === "active").length;
 	return (
 		<TopPage
-			title="People and access"
+			title="Team access"
 			caption={`${plural(withAccess, "person", "people")} with access`}
 			scroll={false}
 			action={

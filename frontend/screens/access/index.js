@@ -4,10 +4,10 @@ export const screens = [
 	{
 		name: "People",
 		path: "people",
-		title: "People and access",
+		title: "Team access",
 		ability,
 		load: () => import("./PeopleScreen.js"),
-		menu: { label: "People and access", icon: "key", group: "People", order: 82 },
+		menu: { label: "Team access", icon: "key", group: "People", order: 82 },
 	},
 	{
 		name: "PersonAccess",

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { SyncMark } from "../../components/SyncMark.js";
 import { Touchable } from "../../components/Touchable.js";
 import { Txt } from "../../components/Txt.js";
-import { space, themedStyles, TOUCH_TARGET, useIsWide } from "../../theme/index.js";
+import { space, themedStyles, TOUCH_TARGET, useIsRoomy, useRoomFor } from "../../theme/index.js";
 import { AnswerChip, Notes, VanChip } from "./RowParts.js";
 import { ANSWER_LOOKS, shiftText } from "./wording.js";
 
@@ -13,14 +13,15 @@ function spokenRow(row, notes, hint) {
 	return [...parts, ...notes.map(({ text }) => text), unsent, hint].filter(Boolean).join(", ");
 }
 
-// One person's answer and van together: in columns on a desktop, on two lines on a phone.
+// One person's answer and van together: in columns where there is room, else on three lines.
 // Notes are cut to one line, since a row that changed height would move under a finger.
 export function CrewRow({ row, notes, hint, onPress, actions }) {
 	const styles = useStyles();
-	const isWide = useIsWide();
+	const isRoomy = useIsRoomy();
+	const room = useRoomFor(120);
 	const unsent = row.pending && <SyncMark row={row} compact />;
 	const name = (
-		<Txt variant="strong" numberOfLines={1} style={styles.shrink}>
+		<Txt variant="strong" numberOfLines={1}>
 			{row.name}
 		</Txt>
 	);
@@ -30,9 +31,9 @@ export function CrewRow({ row, notes, hint, onPress, actions }) {
 			<Touchable
 				label={spokenRow(row, notes, hint)}
 				onPress={onPress}
-				style={isWide ? styles.columns : styles.lines}
+				style={[isRoomy ? styles.columns : styles.lines, room]}
 			>
-				{isWide ? (
+				{isRoomy ? (
 					<>
 						<View style={styles.person}>
 							{name}
@@ -51,20 +52,12 @@ export function CrewRow({ row, notes, hint, onPress, actions }) {
 					</>
 				) : (
 					<>
-						<View style={styles.line}>
-							{name}
-							{unsent}
-							<View style={styles.vanAtRight}>
-								<VanChip row={row} />
-							</View>
-						</View>
-						<View style={styles.line}>
+						{name}
+						<Notes notes={[...notes, { text: shiftText(row), tone: "quiet" }]} numberOfLines={1} />
+						<View style={styles.chips}>
 							<AnswerChip status={row.status} />
-							<Notes
-								notes={[...notes, { text: shiftText(row), tone: "quiet" }]}
-								numberOfLines={1}
-								style={styles.shrink}
-							/>
+							<VanChip row={row} />
+							{unsent}
 						</View>
 					</>
 				)}
@@ -75,9 +68,8 @@ export function CrewRow({ row, notes, hint, onPress, actions }) {
 }
 
 const useStyles = themedStyles(() => ({
-	row: { flexDirection: "row", alignItems: "center" },
+	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
 	columns: {
-		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.sm,
@@ -86,24 +78,20 @@ const useStyles = themedStyles(() => ({
 		paddingVertical: space.xs,
 	},
 	lines: {
-		flex: 1,
-		gap: space.xxs,
 		paddingLeft: space.md,
-		paddingRight: space.xs,
-		paddingVertical: space.sm,
+		paddingRight: space.sm,
+		paddingVertical: 6,
 	},
 	person: { flex: 1 },
-	shrink: { flexShrink: 1 },
 	shift: { width: "21%", minWidth: 136 },
 	cell: { flexDirection: "row", alignItems: "center", gap: space.xs },
-	line: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: 26 },
-	vanAtRight: { maxWidth: "55%", marginLeft: "auto", overflow: "hidden" },
+	chips: { flexDirection: "row", alignItems: "center", gap: space.xs, marginTop: space.xxs },
 	answer: { minWidth: 116 },
-	van: { minWidth: 92, maxWidth: "25%", overflow: "hidden" },
+	van: { width: 104 },
 	actions: {
 		flexDirection: "row",
 		justifyContent: "flex-end",
 		minWidth: 2 * TOUCH_TARGET + space.md,
-		paddingRight: space.xs,
+		paddingRight: space.md,
 	},
 }));

@@ -7,7 +7,7 @@ import { Panel } from "../../components/Panel.js";
 import { Touchable } from "../../components/Touchable.js";
 import { Txt } from "../../components/Txt.js";
 import { useAbilities } from "../../store/hooks.js";
-import { radius, space, themedStyles, TOUCH_TARGET, useIsWide } from "../../theme/index.js";
+import { radius, space, themedStyles, TOUCH_TARGET, useIsRoomy } from "../../theme/index.js";
 import { plural } from "../../utils/words.js";
 import { summaryOf } from "./board.js";
 import { ANSWER_LOOKS, dayTitle, windowText } from "./wording.js";
@@ -22,6 +22,7 @@ const FIGURES = {
 const ANSWER_FIGURES = ["all", "confirmed", "pending", "declined", "noResponse"];
 const VAN_FIGURES = ["withoutVan", "free", "short"];
 const ONLY_IF_ANY = ["noResponse", "short"];
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
 // With `selected` it is one of a set of filters; without, it leads to another screen.
 const Figure = memo(function Figure({ name, count, selected, onChoose }) {
@@ -42,7 +43,7 @@ const Figure = memo(function Figure({ name, count, selected, onChoose }) {
 					{count}
 				</Txt>
 			</Row>
-			<Txt variant="small" tone="quiet" center numberOfLines={1}>
+			<Txt variant="small" tone="quiet" center {...ONE_LINE}>
 				{label}
 			</Txt>
 		</Touchable>
@@ -91,7 +92,7 @@ function Progress({ summary }) {
 // Its height never depends on the figures, so the rows below it stay where they are.
 export function ReadySummary({ board, filter, onChoose }) {
 	const styles = useStyles();
-	const isWide = useIsWide();
+	const isRoomy = useIsRoomy();
 	const isStaff = useAbilities()("rollCall.run");
 	const summary = summaryOf(board);
 	const { icon, tone, title, detail } = headlineOf(board, summary, isStaff);
@@ -100,7 +101,7 @@ export function ReadySummary({ board, filter, onChoose }) {
 		(name) => summary[name] > 0 || name === filter || !ONLY_IF_ANY.includes(name),
 	);
 	const half = Math.floor(names.length / 2);
-	const lines = isWide || !isStaff ? [names] : [names.slice(0, half), names.slice(half)];
+	const lines = isRoomy || !isStaff ? [names] : [names.slice(0, half), names.slice(half)];
 
 	return (
 		<Panel
@@ -111,10 +112,10 @@ export function ReadySummary({ board, filter, onChoose }) {
 			<Row gap="md" style={styles.headline}>
 				<IconTile icon={icon} tone={tone} />
 				<Column grow gap="none">
-					<Txt variant="heading" numberOfLines={1}>
+					<Txt variant="heading" {...ONE_LINE}>
 						{title}
 					</Txt>
-					<Txt variant="caption" tone={tone === "red" ? "red" : "quiet"} numberOfLines={1}>
+					<Txt variant="caption" tone={tone === "red" ? "red" : "quiet"} {...ONE_LINE}>
 						{detail}
 					</Txt>
 				</Column>

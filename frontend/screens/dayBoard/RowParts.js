@@ -10,7 +10,7 @@ export function AnswerChip({ status }) {
 export function VanChip({ row }) {
 	if (row.vehicleId) {
 		const look = VAN_STATUSES[row.vanTrouble] ?? { icon: "bus", tone: "blue" };
-		return <StatusChip {...look} label={row.vanName} />;
+		return <StatusChip {...look} label={row.vanName} shrinks />;
 	}
 	return row.lacksVan ? <StatusChip label="No van" icon="walk" /> : null;
 }

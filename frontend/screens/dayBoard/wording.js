@@ -34,7 +34,7 @@ export function answerSource(row) {
 	const when = (instant) => dateAndTime(instant, row.zone, row.today);
 	if (row.overrideAt) return `Set by ${row.overriderName ?? "a manager"}, ${when(row.overrideAt)}`;
 	if (!row.respondedAt) return null;
-	return `Answered ${when(row.respondedAt)}${row.arrivedLate ? ", arrived late" : ""}`;
+	return `Answered: ${when(row.respondedAt)}${row.arrivedLate ? ", arrived late" : ""}`;
 }
 
 // What a dispatcher should know of a row, most urgent first: [{ text, tone }].

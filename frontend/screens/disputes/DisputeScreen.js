@@ -7,6 +7,7 @@ import { DetailRow } from "../../components/DetailRow.js";
 import { FilterPills } from "../../components/FilterPills.js";
 import { FormSheet } from "../../components/form/FormSheet.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
+import { IconButton } from "../../components/IconButton.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Column, Row } from "../../components/Layout.js";
 import { Panel } from "../../components/Panel.js";
@@ -56,7 +57,7 @@ function DisputePage({ dispute, navigation }) {
 	}
 
 	const edit = mayEdit && (
-		<Button small variant="outlined" label="Edit" onPress={() => setIsEditing(true)} />
+		<IconButton icon="pencil" label="Edit" onPress={() => setIsEditing(true)} />
 	);
 
 	return (

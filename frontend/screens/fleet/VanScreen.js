@@ -37,7 +37,7 @@ function Summary({ van, incidents, onChangeStatus }) {
 	const open = incidents.filter(({ status }) => status === "open");
 	return (
 		<Panel>
-			<Row spread>
+			<Row spread wrap>
 				<Row>
 					<StatusChip {...VAN_STATUSES[van.status]} />
 					<SyncMark row={van} compact />

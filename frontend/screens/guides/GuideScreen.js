@@ -1,4 +1,4 @@
-import { Button } from "../../components/Button.js";
+import { IconButton } from "../../components/IconButton.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Row } from "../../components/Layout.js";
 import { Panel } from "../../components/Panel.js";
@@ -33,8 +33,19 @@ export function GuideScreen({ route: { params }, navigation }) {
 		navigation.navigate("Guides");
 	}
 
+	const actions = can("guides.edit") && (
+		<>
+			<IconButton icon="trash-outline" tone="red" label="Delete" onPress={remove} />
+			<IconButton
+				icon="pencil"
+				label="Edit"
+				onPress={() => navigation.navigate("GuideForm", { id })}
+			/>
+		</>
+	);
+
 	return (
-		<InnerPage title="Guide">
+		<InnerPage title="Guide" action={actions}>
 			<Txt variant="title" level={2}>
 				{title}
 			</Txt>
@@ -43,24 +54,6 @@ export function GuideScreen({ route: { params }, navigation }) {
 				<Txt variant="caption">{`Updated ${dateAndTime(guide.updatedAt, timeZone)}`}</Txt>
 				<SyncMark row={guide} />
 			</Row>
-			{can("guides.edit") && (
-				<Row>
-					<Button
-						small
-						variant="outlined"
-						icon="create-outline"
-						label="Edit"
-						onPress={() => navigation.navigate("GuideForm", { id })}
-					/>
-					<Button
-						small
-						variant="destructive"
-						icon="trash-outline"
-						label="Delete"
-						onPress={remove}
-					/>
-				</Row>
-			)}
 			<Panel>
 				<GuideText markdown={guide.bodyMarkdown} />
 			</Panel>

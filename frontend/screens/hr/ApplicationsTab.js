@@ -33,9 +33,8 @@ export function ApplicationsTab({ params, navigation }) {
 			return (
 				<ListRow
 					row={application}
-					avatar={application.name}
 					title={application.name}
-					caption={[application.contact, applied].filter(Boolean).join(" · ")}
+					caption={[application.contact, applied].filter(Boolean).join("\n")}
 					trailing={<StatusChip {...stageLooks[application.stage]} />}
 					onPress={() => setSheet({ application })}
 				/>

@@ -1,24 +1,21 @@
 import { useState } from "react";
 import { mayGrant } from "../../../rules/abilities.js";
-import { Avatar } from "../../components/Avatar.js";
 import { Button } from "../../components/Button.js";
 import { DetailRow } from "../../components/DetailRow.js";
+import { IconButton } from "../../components/IconButton.js";
 import { InnerPage } from "../../components/InnerPage.js";
-import { Column, Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { Panel } from "../../components/Panel.js";
 import { Section } from "../../components/Section.js";
-import { StatusChip } from "../../components/StatusChip.js";
-import { SyncMark } from "../../components/SyncMark.js";
 import { Txt } from "../../components/Txt.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useRecord, useRecordsWhere, useViewer } from "../../store/hooks.js";
 import { useOnlineAction } from "../../store/useOnlineAction.js";
 import { fullDate } from "../../utils/dates.js";
-import { roleLabels } from "../../utils/words.js";
 import { LeavingSheet } from "../access/LeavingSheet.js";
+import { PersonCard } from "../access/PersonCard.js";
 import { statusLooks } from "./looks.js";
 import { MissingEmployee } from "./MissingEmployee.js";
 
@@ -72,22 +69,13 @@ export function EmployeeScreen({ route, navigation }) {
 	const edit = () => navigation.navigate("EmployeeForm", { id });
 	const mayEnd = mayGrant(viewer.role, employee.role);
 	return (
-		<InnerPage footer={<Button icon="create-outline" label="Edit" onPress={edit} />}>
-			<Panel>
-				<Row gap="lg">
-					<Avatar name={employee.fullName} size={56} />
-					<Column grow gap="xs">
-						<Txt variant="heading" level={2}>
-							{employee.fullName}
-						</Txt>
-						<Row wrap>
-							<StatusChip tone="blue" label={roleLabels[employee.role]} />
-							<StatusChip {...statusLooks[employee.status]} />
-							<SyncMark row={employee} />
-						</Row>
-					</Column>
-				</Row>
-			</Panel>
+		<InnerPage action={<IconButton icon="pencil" label="Edit" onPress={edit} />}>
+			<PersonCard
+				name={employee.fullName}
+				role={employee.role}
+				chip={statusLooks[employee.status]}
+				row={employee}
+			/>
 			<Section title="Details">
 				<DetailRow label="Phone" value={employee.phone} />
 				<DetailRow label="Email" value={employee.email} />

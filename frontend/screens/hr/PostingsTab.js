@@ -49,8 +49,6 @@ export function PostingsTab({ navigation }) {
 		(posting) => (
 			<ListRow
 				row={posting}
-				icon="briefcase-outline"
-				tone={posting.open ? "blue" : "neutral"}
 				title={posting.title}
 				caption={posting.description}
 				trailing={<StatusChip {...postingLook(posting)} />}

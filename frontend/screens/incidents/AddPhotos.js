@@ -18,7 +18,7 @@ export function AddPhotos({ picker, count, onAdd }) {
 		<>
 			{picker.notice}
 			{room > 0 ? (
-				<Row>
+				<Row wrap>
 					<Button {...shared} icon="camera" label="Take photo" onPress={() => add("camera")} />
 					<Button {...shared} icon="images" label="Choose photos" onPress={() => add("library")} />
 				</Row>
@@ -31,4 +31,4 @@ export function AddPhotos({ picker, count, onAdd }) {
 	);
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1 } });

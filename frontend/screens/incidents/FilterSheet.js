@@ -61,7 +61,7 @@ export function FilterSheet({ filters, onChange, onClose }) {
 			/>
 			<ChoiceField form={form} name="type" label="Type" options={withAny(TYPE_LOOKS)} />
 			<ChoiceField form={form} name="severity" label="Severity" options={withAny(SEVERITY_LOOKS)} />
-			<Row style={styles.top}>
+			<Row wrap style={styles.top}>
 				<DateField grow form={form} name="from" label="From" />
 				<DateField grow form={form} name="to" label="To" />
 			</Row>

@@ -65,7 +65,7 @@ export function IncidentForm({ edited, vehicleId, photoUrl }) {
 					options={vans}
 					emptyText="Add a van under Fleet first."
 				/>
-				<Row style={styles.top}>
+				<Row wrap style={styles.top}>
 					<DateField grow form={form} name="date" label="Date" max={names.today} />
 					<TimeField grow form={form} name="time" label="Time" />
 				</Row>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon.js";
 import { Column, Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
@@ -40,13 +40,13 @@ export function IncidentRow({ incident, names }) {
 				<Txt variant="caption" tone="text" numberOfLines={2}>
 					{description}
 				</Txt>
-				<Row gap="md">
+				<View style={styles.facts}>
 					<Fact icon={severity.icon} tone={severity.tone} text={severity.label} />
 					<Fact shrinks icon="person-outline" text={names.person(employeeId)} />
 					{photoUrls.length > 0 && (
 						<Fact icon="image-outline" text={plural(photoUrls.length, "photo")} />
 					)}
-				</Row>
+				</View>
 			</Column>
 		</Touchable>
 	);
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
 		paddingBottom: space.md,
 		marginTop: -space.xs,
 	},
+	facts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
 	shrinking: { flexShrink: 1 },
 });

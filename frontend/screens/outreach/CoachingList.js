@@ -9,6 +9,7 @@ import { RecordList } from "../../components/RecordList.js";
 import { Txt } from "../../components/Txt.js";
 import { useStationTime } from "../../components/useStationTime.js";
 import { useClient, useRecordsWhere, useTable } from "../../store/hooks.js";
+import { useRoomFor } from "../../theme/index.js";
 import { TierChip } from "../scorecards/TierChip.js";
 import { useNameOf } from "../scorecards/useNameOf.js";
 import { useWeek } from "../scorecards/useWeek.js";
@@ -32,9 +33,9 @@ function CoachingCard({ scorecard, fullName, onDraft }) {
 	const weak = weakMetricsOf(scorecard).filter(({ metric }) => metric !== "overallScore");
 	return (
 		<Panel>
-			<Row gap="md">
+			<Row wrap gap="md">
 				<Avatar name={fullName} />
-				<Column grow gap="none">
+				<Column gap="none" style={useRoomFor(100)}>
 					<Txt variant="strong">{fullName}</Txt>
 					<Txt variant="caption">
 						{describeFigure({ metric: "overallScore", value: scorecard.overallScore })}
@@ -43,8 +44,8 @@ function CoachingCard({ scorecard, fullName, onDraft }) {
 				<TierChip tier={scorecard.tier} />
 			</Row>
 			{weak.length > 0 && <Txt variant="caption">{weak.map(describeFigure).join(" · ")}</Txt>}
-			<Row gap="md">
-				<Column grow>
+			<Row wrap gap="md">
+				<Column style={useRoomFor(100)}>
 					{Boolean(note) && (
 						<Txt variant="small" tone={isReachable ? "green" : "amber"}>
 							{note}

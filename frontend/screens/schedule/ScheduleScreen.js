@@ -5,6 +5,7 @@ import { Button } from "../../components/Button.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { IconButton } from "../../components/IconButton.js";
 import { Column, Row } from "../../components/Layout.js";
+import { Notice } from "../../components/Notice.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { TopPage } from "../../components/TopPage.js";
 import { WhenLoaded } from "../../components/WhenLoaded.js";
@@ -47,7 +48,7 @@ function Roster({ query, navigation, ...grid }) {
 		<>
 			{!hasDrivers && (
 				<View style={styles.padded}>
-					<EmptyState
+					<Notice
 						icon="people-outline"
 						title="No drivers to schedule"
 						text="Add your drivers, and each gets a row here."

@@ -17,7 +17,7 @@ function describe({ day, shift, type }) {
 	return `${type?.name ?? "Shift"} ${timeRange(shift.start, shift.end)}${waiting}`;
 }
 
-export const ShiftCell = memo(function ShiftCell({ person, day, shift, type, isWide, onPress }) {
+export const ShiftCell = memo(function ShiftCell({ person, day, shift, type, isRoomy, onPress }) {
 	const styles = useStyles();
 	const tints = useTints();
 	const tone = type?.tone ?? "neutral";
@@ -32,16 +32,16 @@ export const ShiftCell = memo(function ShiftCell({ person, day, shift, type, isW
 			{shift ? (
 				<>
 					<Txt variant="small" tone={tone} {...FITTED}>
-						{isWide ? type?.name : type?.code}
+						{isRoomy ? type?.name : type?.code}
 					</Txt>
 					<Txt tone="quiet" style={styles.time} {...FITTED}>
-						{isWide ? timeRange(shift.start, shift.end) : shift.start}
+						{isRoomy ? timeRange(shift.start, shift.end) : shift.start}
 					</Txt>
 				</>
 			) : (
 				<Txt tone="quiet">{day.known ? "–" : "…"}</Txt>
 			)}
-			{shift?.pending && isWide && (
+			{shift?.pending && isRoomy && (
 				<View style={styles.mark}>
 					<Icon name="time-outline" size={12} />
 				</View>

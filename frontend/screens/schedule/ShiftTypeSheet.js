@@ -80,7 +80,7 @@ export function ShiftTypeSheet({ type, position, onClose }) {
 			}
 		>
 			<TextField form={form} name="name" label="Name" submits />
-			<Row gap="md">
+			<Row wrap gap="md">
 				<TimeField form={form} name="start" label="Starts" grow />
 				<TimeField form={form} name="end" label="Ends" grow />
 			</Row>

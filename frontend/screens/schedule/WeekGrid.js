@@ -4,7 +4,7 @@ import { shallowEqual, useSelector } from "react-redux";
 import { Txt } from "../../components/Txt.js";
 import { usePullToRefresh } from "../../components/usePullToRefresh.js";
 import { useToday } from "../../store/hooks.js";
-import { radius, space, themedStyles, useIsWide } from "../../theme/index.js";
+import { radius, space, themedStyles, useIsRoomy, useIsWide } from "../../theme/index.js";
 import { longDate, weekday } from "../../utils/dates.js";
 import { scrollerProps } from "../../utils/platform.js";
 import { plural, roleLabels } from "../../utils/words.js";
@@ -62,7 +62,7 @@ function Headings({ days, isWide }) {
 }
 
 // A row watches its own seven shifts, so an edit renders one row and not the list.
-const PersonRow = memo(function PersonRow({ person, days, types, isWide, onPress }) {
+const PersonRow = memo(function PersonRow({ person, days, types, isWide, isRoomy, onPress }) {
 	const styles = useStyles();
 	const shifts = useSelector(
 		(state) => selectWeek(state, days[0].date).byEmployee.get(person.id) ?? EMPTY_WEEK,
@@ -77,7 +77,12 @@ const PersonRow = memo(function PersonRow({ person, days, types, isWide, onPress
 				<Txt variant="strong" numberOfLines={1} style={styles.fullName}>
 					{person.fullName}
 				</Txt>
-				<Txt variant="caption" tone={standing ? "amber" : "quiet"} numberOfLines={1}>
+				<Txt
+					variant="caption"
+					tone={standing ? "amber" : "quiet"}
+					numberOfLines={1}
+					style={styles.count}
+				>
 					{[standing, role, count].filter(Boolean).join(" · ")}
 				</Txt>
 			</View>
@@ -85,7 +90,7 @@ const PersonRow = memo(function PersonRow({ person, days, types, isWide, onPress
 				{shifts.map((shift, index) => (
 					<ShiftCell
 						key={index}
-						{...{ person, shift, isWide, onPress }}
+						{...{ person, shift, isRoomy, onPress }}
 						day={days[index]}
 						type={shift && types.find(({ id }) => id === shift.shiftTypeId)}
 					/>
@@ -98,10 +103,11 @@ const PersonRow = memo(function PersonRow({ person, days, types, isWide, onPress
 export const WeekGrid = memo(function WeekGrid({ people, days, types, onPress }) {
 	const styles = useStyles();
 	const isWide = useIsWide();
+	const isRoomy = useIsRoomy();
 	const refreshControl = usePullToRefresh();
 	const renderItem = useCallback(
-		({ item }) => <PersonRow person={item} {...{ days, types, isWide, onPress }} />,
-		[days, types, isWide, onPress],
+		({ item }) => <PersonRow person={item} {...{ days, types, isWide, isRoomy, onPress }} />,
+		[days, types, isWide, isRoomy, onPress],
 	);
 	return (
 		<View style={[styles.grid, isWide && styles.gridWide]}>
@@ -141,6 +147,7 @@ const useStyles = themedStyles((colors) => ({
 	name: { flexDirection: "row", alignItems: "baseline", gap: space.sm, paddingLeft: space.xs },
 	nameWide: { width: "20%" },
 	fullName: { flexShrink: 1 },
+	count: { flexShrink: 0 },
 	cells: { flexDirection: "row", gap: space.xxs },
 	cellsWide: { flex: 1, gap: space.xs },
 	heading: { flex: 1, alignItems: "center", paddingVertical: space.xxs, borderRadius: radius.tile },

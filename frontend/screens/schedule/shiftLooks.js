@@ -4,6 +4,13 @@ import { useRecords } from "../../store/hooks.js";
 // Red is left out, as it means a problem everywhere else.
 const TONES = ["blue", "violet", "green", "neutral", "amber"];
 
+// Cut to four letters, these would read as other words, or as each other.
+const USUAL_CODES = new Map([
+	["Standard", "Std"],
+	["Reserve", "Rsv"],
+	["Training", "Trng"],
+]);
+
 // At most four characters, which is what a cell holds on a phone.
 function abbreviate(name) {
 	const words = name.split(/\s+/).map((word) => [...word]);
@@ -20,7 +27,7 @@ export function withLooks(types) {
 	return [...types]
 		.sort((a, b) => a.position - b.position)
 		.map((type, index) => {
-			const short = abbreviate(type.name);
+			const short = USUAL_CODES.get(type.name) ?? abbreviate(type.name);
 			const code = codes.has(short) ? [...short].slice(0, 2).join("") + (index + 1) : short;
 			codes.add(code);
 			return { ...type, code, tone: TONES[index % TONES.length] };

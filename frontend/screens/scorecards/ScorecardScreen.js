@@ -1,5 +1,6 @@
 import { daysLeftUntil, deadlineOf } from "../../../rules/disputes.js";
 import { Button } from "../../components/Button.js";
+import { IconButton } from "../../components/IconButton.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Txt } from "../../components/Txt.js";
 import { WithRecord } from "../../components/WithRecord.js";
@@ -20,9 +21,8 @@ function ScorecardPage({ scorecard, navigation }) {
 	useOlder("disputes", "/disputes", { scorecardId: id });
 
 	const edit = can("scorecards.edit") && (
-		<Button
-			small
-			variant="outlined"
+		<IconButton
+			icon="pencil"
 			label="Edit"
 			onPress={() => navigation.navigate("ScorecardForm", { id })}
 		/>

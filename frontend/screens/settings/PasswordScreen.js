@@ -23,14 +23,11 @@ export function PasswordScreen({ navigation }) {
 	});
 
 	return (
-		<InnerPage>
+		<InnerPage footer={<SubmitButton form={form} label="Change password" />}>
 			<Panel>
 				<TextField form={form} name="currentPassword" label="Current password" kind="password" />
 				<NewPasswordField form={form} label="New password" submits />
-				<SubmitButton form={form} label="Change password" />
-				<Txt variant="caption" center>
-					Your other devices will be signed out.
-				</Txt>
+				<Txt variant="caption">Your other devices will be signed out.</Txt>
 			</Panel>
 		</InnerPage>
 	);

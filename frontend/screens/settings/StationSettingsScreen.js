@@ -33,43 +33,45 @@ function StationForm({ organisation, onSaved }) {
 	});
 
 	return (
-		<Panel>
-			<TextField
-				form={form}
-				name="name"
-				label="Business name"
-				kind="name"
-				icon="business-outline"
-				submits
-			/>
-			<TimeZoneField form={form} hint="Shifts and the 17:00 roll call follow this zone's clock." />
-			<SelectField
-				form={form}
-				name="weekStartsOn"
-				label="Week starts on"
-				icon="calendar-outline"
-				options={DAY_OPTIONS}
-			/>
-			<SwitchField
-				form={form}
-				name="dispatchersOverride"
-				label="Dispatchers can override roll call"
-				caption="Otherwise only owners and managers can answer for a driver."
-			/>
-			<SubmitButton form={form} />
-		</Panel>
+		<InnerPage footer={<SubmitButton form={form} />}>
+			<Panel>
+				<TextField
+					form={form}
+					name="name"
+					label="Business name"
+					kind="name"
+					icon="business-outline"
+					submits
+				/>
+				<TimeZoneField
+					form={form}
+					hint="Shifts and the 17:00 roll call follow this zone's clock."
+				/>
+				<SelectField
+					form={form}
+					name="weekStartsOn"
+					label="Week starts on"
+					icon="calendar-outline"
+					options={DAY_OPTIONS}
+				/>
+				<SwitchField
+					form={form}
+					name="dispatchersOverride"
+					label="Dispatchers can override roll call"
+					caption="Otherwise only owners and managers can answer for a driver."
+				/>
+			</Panel>
+		</InnerPage>
 	);
 }
 
 export function StationSettingsScreen({ navigation }) {
 	const organisation = useOrganisation();
-	return (
-		<InnerPage>
-			{organisation.id ? (
-				<StationForm organisation={organisation} onSaved={navigation.goBack} />
-			) : (
+	if (!organisation.id)
+		return (
+			<InnerPage>
 				<Placeholder />
-			)}
-		</InnerPage>
-	);
+			</InnerPage>
+		);
+	return <StationForm organisation={organisation} onSaved={navigation.goBack} />;
 }

@@ -13,7 +13,7 @@ function VanActions({ row, incidents }) {
 	return (
 		<>
 			{row.holdsIdleVan && <FreeVanButton row={row} />}
-			{row.vehicleId && (
+			{row.vehicleId && !row.holdsIdleVan && (
 				<IconButton
 					icon={incidents > 0 ? "warning" : "warning-outline"}
 					tone={incidents > 0 ? "amber" : "quiet"}

@@ -9,6 +9,9 @@ import { useBoard } from "../dayBoard/useBoard.js";
 import { useBoardActions } from "../dayBoard/useBoardActions.js";
 import { someNames } from "../dayBoard/wording.js";
 
+// At twice its size the bar would hide the list.
+const PINNED = { maxFontSizeMultiplier: 1.3 };
+
 function situationOf({ needing, free, filled }) {
 	const need = `${plural(needing.length, "driver needs", "drivers need")} a van`;
 	if (needing.length > 0 && free > 0) {
@@ -44,8 +47,10 @@ export function FillBar({ date }) {
 	return (
 		<Row style={styles.bar}>
 			<Column grow gap="none" role="status">
-				<Txt variant="strong">{title}</Txt>
-				<Txt variant="caption" tone={tone}>
+				<Txt variant="strong" {...PINNED}>
+					{title}
+				</Txt>
+				<Txt variant="caption" tone={tone} {...PINNED}>
 					{text}
 				</Txt>
 			</Column>
