@@ -5,8 +5,8 @@ import { Button } from "./Button.js";
 import { SheetFrame } from "./SheetFrame.js";
 import { Txt } from "./Txt.js";
 
-// iOS shows a second modal only from inside the first, so the root and every open sheet
-// hold an outlet, and the newest one asks the question.
+// On iOS a layer covers another only when opened from inside it, so the root and every open
+// sheet hold an outlet, and the newest one asks the question.
 export function ConfirmOutlet() {
 	const { question, ...outlets } = useContext(QuestionContext);
 	const isTop = useIsTopOutlet(outlets);

@@ -2,7 +2,6 @@ import { useEffect, useState } from "react";
 import {
 	Animated,
 	KeyboardAvoidingView,
-	Modal,
 	Pressable,
 	ScrollView,
 	StyleSheet,
@@ -12,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, space, themedStyles, useIsWide } from "../theme/index.js";
 import { isWeb, scrollerProps } from "../utils/platform.js";
 import { IconButton } from "./IconButton.js";
+import { Layer } from "./Layer";
 import { Column, Row } from "./Layout.js";
 import { ToastOutlet } from "./ToastOutlet.js";
 import { Txt } from "./Txt.js";
@@ -27,13 +27,7 @@ export function SheetFrame({ title, caption, onClose, scroll = true, footer, ove
 	}, [translateY]);
 
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={title}
-			onRequestClose={onClose}
-		>
+		<Layer transparent aria-label={title} onRequestClose={onClose}>
 			<KeyboardAvoidingView
 				behavior="padding"
 				style={[styles.stage, isWide && styles.stageWide, { paddingTop: insets.top + space.xl }]}
@@ -78,7 +72,7 @@ export function SheetFrame({ title, caption, onClose, scroll = true, footer, ove
 			</KeyboardAvoidingView>
 			<ToastOutlet />
 			{overlay}
-		</Modal>
+		</Layer>
 	);
 }
 

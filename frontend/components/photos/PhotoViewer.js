@@ -1,10 +1,11 @@
 import { useEffect, useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StatusBar, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PaletteContext, space } from "../../theme/index.js";
 import { palettes } from "../../theme/palettes.js";
 import { isWeb } from "../../utils/platform.js";
 import { IconButton } from "../IconButton.js";
+import { Layer } from "../Layer";
 import { Row } from "../Layout.js";
 import { Txt } from "../Txt.js";
 import { StationPhoto } from "./StationPhoto.js";
@@ -43,15 +44,17 @@ export function PhotoViewer({ photos, startAt = 0, renderAction, onClose }) {
 
 	if (!photo) return null;
 	const isAlone = photos.length === 1;
+	const safeArea = {
+		paddingTop: insets.top,
+		paddingRight: insets.right,
+		paddingBottom: insets.bottom,
+		paddingLeft: insets.left,
+	};
 	return (
-		<Modal
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label="Photos"
-			onRequestClose={onClose}
-		>
+		<Layer aria-label="Photos" onRequestClose={onClose}>
 			<PaletteContext value={palettes.dark}>
-				<View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+				{!isWeb && <StatusBar barStyle="light-content" />}
+				<View style={[styles.page, safeArea]}>
 					<Row style={styles.bar}>
 						<IconButton icon="close" label="Close" onPress={onClose} />
 						<Txt variant="heading" level={2} aria-live="polite" style={styles.fill}>
@@ -95,7 +98,7 @@ export function PhotoViewer({ photos, startAt = 0, renderAction, onClose }) {
 					</Row>
 				</View>
 			</PaletteContext>
-		</Modal>
+		</Layer>
 	);
 }
 

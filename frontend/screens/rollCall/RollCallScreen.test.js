@@ -85,7 +85,7 @@ test("a recorded decline takes a reason and frees the van", async () => {
 	await open();
 	await press(rowFor("Ana"));
 	await press(radio("Declined"));
-	fireEvent.changeText(screen.getByLabelText(/^Reason/), "Dentist");
+	fireEvent.changeText(await screen.findByLabelText(/^Reason/), "Dentist");
 	await press(button("Record the decline"));
 	expect(labelOf(rowFor("Ana"))).toMatch(/^Ana, Declined, Standard .*Needs cover, “Dentist”/);
 	expect(radio("2 Vans free")).toBeOnTheScreen();
