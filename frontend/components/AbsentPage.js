@@ -4,8 +4,8 @@ import { ErrorState } from "./ErrorState.js";
 import { InnerPage } from "./InnerPage.js";
 import { Placeholder } from "./Placeholder.js";
 
-// In place of a page whose record has not arrived, or does not exist.
-export function AbsentPage({ title, noun, empty, loading, error, retry }) {
+// In place of a page whose record has not arrived, or does not exist. Takes useOlder's fields.
+export function AbsentPage({ title, noun, empty, loading, error, isMissing, retry }) {
 	const { loaded } = useConnection();
 	let state = (
 		<EmptyState
@@ -16,6 +16,6 @@ export function AbsentPage({ title, noun, empty, loading, error, retry }) {
 		/>
 	);
 	if (loading || !loaded) state = <Placeholder />;
-	else if (error) state = <ErrorState error={error} onRetry={retry} />;
+	else if (error && !isMissing) state = <ErrorState error={{ message: error }} onRetry={retry} />;
 	return <InnerPage title={title}>{state}</InnerPage>;
 }

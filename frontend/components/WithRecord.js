@@ -3,9 +3,7 @@ import { AbsentPage } from "./AbsentPage.js";
 
 // Shows children(record), fetching the record first if it is older than the device holds.
 export function WithRecord({ kind, id, children }) {
-	const { record, lastSeen, loading, error, retry } = useAnyRecord(kind, id);
-	const shown = record ?? (loading && lastSeen);
-	if (shown) return children(shown);
-	const message = error ?? "It has been deleted.";
-	return <AbsentPage loading={loading} error={{ message }} retry={retry} />;
+	const { record, lastSeen, ...reading } = useAnyRecord(kind, id);
+	const shown = record ?? (reading.loading && lastSeen);
+	return shown ? children(shown) : <AbsentPage noun={kind.replace(/s$/, "")} {...reading} />;
 }

@@ -13,7 +13,7 @@ export const useIsHeld = (kind, date) =>
 
 // Reads records that are beyond the snapshot into the mirror, where the usual hooks find them.
 // It reads the first page, or every page with `all`, and again after each snapshot.
-// `path` may be a list or one record. Gives { loading, error, hasMore, loadMore, retry }.
+// `path` may be a list or one record. Gives { loading, error, isMissing, hasMore, loadMore, retry }.
 export function useOlder(kind, path, query, { enabled = true, all = false } = {}) {
 	const client = useClient();
 	const snapshots = useSelector((state) => state.connection.snapshots);
@@ -34,7 +34,7 @@ export function useOlder(kind, path, query, { enabled = true, all = false } = {}
 		client.loadOlder(olderKind, olderPath, { ...olderQuery, after: read.after }).then(
 			({ next }) =>
 				isCurrent && setProgress({ series, pages: read.pages + 1, after: next, hasMore: !!next }),
-			({ message }) => isCurrent && setProgress({ ...read, error: message }),
+			({ message, status }) => isCurrent && setProgress({ ...read, error: message, status }),
 		);
 		return () => {
 			isCurrent = false;
@@ -48,5 +48,7 @@ export function useOlder(kind, path, query, { enabled = true, all = false } = {}
 	const retry = useCallback(() => setWanted((was) => ({ ...was, tries: was.tries + 1 })), []);
 
 	const hasMore = enabled && current.pages > 0 && current.hasMore;
-	return { loading, error: current.error ?? null, hasMore, loadMore, retry };
+	// 400 is the answer to an id that no record could have.
+	const isMissing = current.status === 400 || current.status === 404;
+	return { loading, error: current.error ?? null, isMissing, hasMore, loadMore, retry };
 }
