@@ -37,8 +37,6 @@ export async function uploadPhoto({ link, photoShelf, photoId, onProgress }) {
 		method: "post",
 		path: "/media",
 		body,
-		// Left to itself axios labels React Native's FormData as urlencoded; browsers add the boundary.
-		headers: { "Content-Type": "multipart/form-data" },
 		timeout: UPLOAD_WAIT,
 		onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
 	});

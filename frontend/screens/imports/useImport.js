@@ -26,15 +26,7 @@ export function useImport(kind) {
 			if (value) body.append(field, String(value));
 		}
 		body.append("file", known.file.formPart);
-		// Left to itself, axios labels a phone's FormData as urlencoded.
-		const headers = { "Content-Type": "multipart/form-data" };
-		const request = {
-			method: "post",
-			path: `/${kind}/import`,
-			body,
-			headers,
-			timeout: PATIENCE_MS,
-		};
+		const request = { method: "post", path: `/${kind}/import`, body, timeout: PATIENCE_MS };
 		const { report, refusal } = await client.request(request).then(
 			(answer) => ({ report: answer }),
 			(error) => ({ refusal: error }),
