@@ -6,11 +6,13 @@ const APP_ID = process.env.APP_ID || "app.stationops.mobile";
 
 // What libraries ask for on behalf of features that the app does not use.
 const UNUSED_PERMISSIONS = [
-	"android.permission.SYSTEM_ALERT_WINDOW",
+	"android.permission.ACCESS_WIFI_STATE",
 	"android.permission.READ_EXTERNAL_STORAGE",
+	"android.permission.SYSTEM_ALERT_WINDOW",
 	"android.permission.USE_BIOMETRIC",
 	"android.permission.USE_FINGERPRINT",
 	"com.google.android.c2dm.permission.RECEIVE",
+	"com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
 	// Counts on the launcher's icon, one maker at a time.
 	"android.permission.READ_APP_BADGE",
 	"com.anddoes.launcher.permission.UPDATE_COUNT",
@@ -26,6 +28,7 @@ const UNUSED_PERMISSIONS = [
 	"com.sec.android.provider.badge.permission.WRITE",
 	"com.sonyericsson.home.permission.BROADCAST_BADGE",
 	"com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+	"com.vivo.notification.permission.BADGE_ICON",
 	"me.everything.badger.permission.BADGE_COUNT_READ",
 	"me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
