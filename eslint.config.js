@@ -13,6 +13,28 @@ function forbidImports(files, message, ...regexes) {
 	return { files, ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }
 
+// The web build and Jest have all of these, so only a phone would find them missing.
+const NOT_IN_HERMES = [
+	"MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|withResolvers|(is|to)WellFormed)$/]",
+	"MemberExpression[object.name!='z'][property.name=/^(union|intersection|(symmetricD|d)ifference|is(Subset|Superset)Of|isDisjointFrom)$/]",
+	// Iterator helpers.
+	"MemberExpression[object.type='CallExpression'][object.callee.property.name='matchAll'][property.name!='next']",
+	"MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!='next']",
+	"MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|Locale|NumberFormat|PluralRules|getCanonicalLocales|supportedValuesOf)$/]",
+	"CallExpression[optional=false][callee.property.name='supportedValuesOf']",
+];
+const NOT_ON_A_PHONE = [
+	"crypto",
+	"document",
+	"FinalizationRegistry",
+	"indexedDB",
+	"Iterator",
+	"localStorage",
+	"location",
+	"sessionStorage",
+];
+const PHONES_LACK_IT = "The phone app's engine lacks this. See docs/phone-app.md.";
+
 export default defineConfig([
 	globalIgnores([
 		"frontend/{dist,.expo,android,ios}/",
@@ -46,6 +68,20 @@ export default defineConfig([
 			"no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
 			"no-var": "error",
 			"prefer-const": "error",
+		},
+	},
+	{
+		files: ["frontend/**/*.js", "rules/**"],
+		ignores: [...TESTS, "**/*.web.js", "frontend/public/**"],
+		rules: {
+			"no-restricted-syntax": [
+				"error",
+				...NOT_IN_HERMES.map((selector) => ({ selector, message: PHONES_LACK_IT })),
+			],
+			"no-restricted-globals": [
+				"error",
+				...NOT_ON_A_PHONE.map((name) => ({ name, message: PHONES_LACK_IT })),
+			],
 		},
 	},
 	forbidImports(

@@ -1,5 +1,8 @@
+// One formatter for every count: on a phone, toLocaleString makes a new one each time.
+const counts = new Intl.NumberFormat("en-US");
+
 export function plural(count, one, many = `${one}s`) {
-	return `${count.toLocaleString("en-US")} ${count === 1 ? one : many}`;
+	return `${counts.format(count)} ${count === 1 ? one : many}`;
 }
 
 export function initials(name) {
