@@ -1,4 +1,4 @@
-// The rows that writes changed: for each, how it was at first and how it is now.
+// The rows that one write changed: for each, how it was at first and how it is now.
 export class Changes {
 	#byRow = new Map();
 
@@ -7,13 +7,9 @@ export class Changes {
 	}
 
 	record(kind, before, after) {
-		this.add({ kind, id: (after ?? before).id, before, after, version: this.version });
-	}
-
-	add(change) {
-		const key = change.kind + change.id;
-		const earlier = this.#byRow.get(key);
-		this.#byRow.set(key, earlier ? { ...change, before: earlier.before } : change);
+		const { id } = after ?? before;
+		const first = this.#byRow.get(kind + id) ?? { before };
+		this.#byRow.set(kind + id, { kind, id, before: first.before, after, version: this.version });
 	}
 
 	all() {

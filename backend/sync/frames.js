@@ -3,14 +3,19 @@ import { maySee, ownersOf, present } from "./views.js";
 
 const emptyFrame = (epoch) => ({ epoch, changed: {}, removed: {} });
 
-// Someone who could see a row and no longer may gets a removal.
+// Someone who could see a row and no longer may gets a removal. `changes` may span several writes,
+// oldest first. A row that they made and removed again still gets one, because its author, or a
+// snapshot taken in between, has it.
 export function frameFor(viewer, changes) {
-	const frame = emptyFrame(viewer.epoch);
+	const latest = new Map();
 	for (const { kind, id, before, after, version } of changes) {
 		const record = present(viewer, kind, after);
-		if (record) (frame.changed[kind] ??= []).push(record);
-		else if (maySee(viewer, kind, before)) (frame.removed[kind] ??= []).push({ id, version });
+		if (record) latest.set(kind + id, ["changed", kind, record]);
+		else if (maySee(viewer, kind, before))
+			latest.set(kind + id, ["removed", kind, { id, version }]);
 	}
+	const frame = emptyFrame(viewer.epoch);
+	for (const [part, kind, entry] of latest.values()) (frame[part][kind] ??= []).push(entry);
 	return frame;
 }
 

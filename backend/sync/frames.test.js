@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { before, describe, it } from "node:test";
 import { KINDS } from "../../rules/kinds.js";
 import { withinReach } from "../../rules/reach.js";
@@ -87,6 +88,20 @@ describe("the old snapshot plus the frames received equals a fresh snapshot", ()
 			await world.schedule(TOMORROW, world.driver, "Rescue");
 			await world.owner.must("delete", `/schedule/${TOMORROW}/${world.driver.employeeId}`);
 		}));
+
+	it("a row made and removed within one commit, which its author already holds", async () => {
+		const socket = await api.listen(world.owner);
+		const write = (work) =>
+			api.server.queue.write(world.owner.user.orgId, ({ db }) => work(db.employees));
+		const id = randomUUID();
+		const [made] = await Promise.all([
+			write((employees) => employees.insert({ id, fullName: "Brief" })),
+			write(async (employees) => employees.remove(await employees.get(id))),
+		]);
+		const [[, frame]] = await eventually(() => socket.heard.length > 0 && socket.heard);
+		assert.deepEqual(frame.removed.employees, [{ id, version: made.version + 1 }]);
+		assert.equal(frame.changed.employees, undefined);
+	});
 
 	it("the timer that closes the window", async () => {
 		const employee = await world.addEmployee();

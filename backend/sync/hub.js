@@ -1,6 +1,5 @@
 // Sends each commit to the sockets of this process, as far as each may see it.
 import { DRIVERS, STAFF } from "../../rules/abilities.js";
-import { Changes } from "./changes.js";
 import { audiencesOf, eventsOf, frameFor } from "./frames.js";
 import { viewerOf } from "./views.js";
 
@@ -30,12 +29,10 @@ export function createHub(io) {
 
 	function sendGathered(station) {
 		clearTimeout(station.timer);
-		const gathered = new Changes();
 		// Commits from other processes can arrive out of order.
-		for (const change of station.gathered.sort((a, b) => a.version - b.version))
-			gathered.add(change);
+		const gathered = station.gathered.sort((a, b) => a.version - b.version);
 		Object.assign(station, { timer: null, gathered: [] });
-		send(station, DRIVERS, gathered.all());
+		send(station, DRIVERS, gathered);
 	}
 
 	return {

@@ -43,7 +43,7 @@ export function createWriteQueue({ database, afterWrite, onCommit, log }) {
 		if (job.finish) result = await job.finish(station, result);
 
 		for (const change of changes.all()) {
-			batch.changes.add(change);
+			batch.changes.push(change);
 			batch.lastVersion = changes.version;
 			if (change.kind === "organisations") batch.organisation = change.after;
 		}
@@ -75,7 +75,7 @@ export function createWriteQueue({ database, afterWrite, onCommit, log }) {
 			organisation,
 			firstVersion: lastVersion + 1,
 			lastVersion,
-			changes: new Changes(),
+			changes: [],
 		};
 
 		// A write that is alone needs no savepoint: if it fails, the whole transaction is undone.
@@ -91,7 +91,7 @@ export function createWriteQueue({ database, afterWrite, onCommit, log }) {
 	function announce({ organisation: { id, epoch, timeZone }, changes, ...versions }) {
 		if (versions.lastVersion < versions.firstVersion) return;
 		try {
-			onCommit({ organisation: { id, epoch, timeZone }, ...versions, changes: changes.all() });
+			onCommit({ organisation: { id, epoch, timeZone }, ...versions, changes });
 		} catch (error) {
 			// The writes are stored, so their authors must still hear that they succeeded.
 			log.error({ err: error }, "A commit could not be sent to devices");
