@@ -1,6 +1,7 @@
 // A date is "YYYY-MM-DD", a time of day "HH:mm" and an instant milliseconds since 1970.
 // Nothing here reads the zone of the machine that it runs on.
 import { TZDate, tzOffset } from "@date-fns/tz";
+import { remembered } from "./remembered.js";
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -10,19 +11,6 @@ export const toTimestamp = (instant) => new Date(instant).toISOString();
 
 const CLOCK_DRIFT = 2 * MINUTE;
 export const isInFuture = (instant, now) => instant > now + CLOCK_DRIFT;
-
-// The same few dates and minutes are asked for over and over, and a zone look-up goes through Intl.
-function remembered(work) {
-	const known = new Map();
-	return (...given) => {
-		const key = given.join();
-		if (!known.has(key)) {
-			if (known.size >= 5000) known.clear();
-			known.set(key, work(...given));
-		}
-		return known.get(key);
-	};
-}
 
 export const addDays = remembered((date, days) =>
 	toTimestamp(Date.parse(date) + days * DAY).slice(0, 10),

@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+import { StyleSheet, View } from "react-native";
 import { mayOverride } from "../../../rules/abilities.js";
 import { Button } from "../../components/Button.js";
 import { Column, Row } from "../../components/Layout.js";
@@ -37,31 +39,10 @@ function AnswerChoice({ row, onClose }) {
 	);
 }
 
-export function DriverSheet({ subject: row, onClose }) {
+function VanAndPhone({ row }) {
 	const openSheet = useOpenSheet();
-	const overrides = mayOverride(useViewer()?.role, useOrganisation());
-	const source = answerSource(row);
-	const notes = notesOf(row).filter(({ text }) => text !== source);
-
 	return (
-		<Sheet title={row.name} caption={`${dayTitle(row)} · ${shiftText(row)}`} onClose={onClose}>
-			<Notes notes={notes} />
-			<Section plain title="Answer">
-				{overrides ? (
-					<AnswerChoice row={row} onClose={onClose} />
-				) : (
-					<Row>
-						<AnswerChip status={row.status} />
-					</Row>
-				)}
-				{source && <Txt variant="caption">{source}</Txt>}
-				{!overrides && (
-					<Txt variant="caption">
-						Dispatchers may record answers taken by phone once the owner turns that on in Settings.
-					</Txt>
-				)}
-			</Section>
-			{row.needsCover && <Button label="Find cover" onPress={() => openSheet("cover", row)} />}
+		<>
 			{row.status !== "declined" && (
 				<Section plain title="Van">
 					<Row>
@@ -85,6 +66,44 @@ export function DriverSheet({ subject: row, onClose }) {
 					<ContactLinks name={row.name} phone={row.phone} variant="outlined" />
 				</Row>
 			</Section>
+		</>
+	);
+}
+
+export function DriverSheet({ subject: row, onClose }) {
+	const openSheet = useOpenSheet();
+	const overrides = mayOverride(useViewer()?.role, useOrganisation());
+	// The answer shows in the first frame, and the rest fills its space while the sheet slides in.
+	const isSettled = useDeferredValue(true, false);
+	const source = answerSource(row);
+	const notes = notesOf(row).filter(({ text }) => text !== source);
+
+	return (
+		<Sheet title={row.name} caption={`${dayTitle(row)} · ${shiftText(row)}`} onClose={onClose}>
+			<Notes notes={notes} />
+			<Section plain title="Answer">
+				{overrides ? (
+					<AnswerChoice row={row} onClose={onClose} />
+				) : (
+					<Row>
+						<AnswerChip status={row.status} />
+					</Row>
+				)}
+				{source && <Txt variant="caption">{source}</Txt>}
+				{!overrides && (
+					<Txt variant="caption">
+						Dispatchers may record answers taken by phone once the owner turns that on in Settings.
+					</Txt>
+				)}
+			</Section>
+			{row.needsCover && <Button label="Find cover" onPress={() => openSheet("cover", row)} />}
+			{isSettled ? (
+				<VanAndPhone row={row} />
+			) : (
+				<View style={row.status === "declined" ? styles.oneSection : styles.twoSections} />
+			)}
 		</Sheet>
 	);
 }
+
+const styles = StyleSheet.create({ oneSection: { height: 68 }, twoSections: { height: 152 } });

@@ -90,7 +90,7 @@ function Progress({ summary }) {
 }
 
 // Its height never depends on the figures, so the rows below it stay where they are.
-export function ReadySummary({ board, filter, onChoose }) {
+export const ReadySummary = memo(function ReadySummary({ board, filter, onChoose }) {
 	const styles = useStyles();
 	const isRoomy = useIsRoomy();
 	const isStaff = useAbilities()("rollCall.run");
@@ -136,7 +136,7 @@ export function ReadySummary({ board, filter, onChoose }) {
 			))}
 		</Panel>
 	);
-}
+});
 
 const useStyles = themedStyles((colors) => ({
 	panel: { padding: space.sm, gap: space.xxs },
