@@ -19,7 +19,9 @@ function reachConditions(reach) {
 
 async function recordsOf({ actor, db }, kind, reach) {
 	const limit = VISIBILITY[kind].reach?.limit;
-	const options = limit && { limit, order: [[reach.field, "DESC"]] };
+	// Ties are settled too, or two snapshots could cut a week of scorecards at different rows.
+	const latestFirst = [reach?.field, "version", "id"].map((column) => [column, "DESC"]);
+	const options = limit && { limit, order: latestFirst };
 	const records = new Map();
 	for (const grant of grantsFor(actor.role, kind)) {
 		for (const condition of reachConditions(reach)) {
