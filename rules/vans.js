@@ -1,5 +1,5 @@
 // Which van goes to whom. A "day" is { crew, vehicles, habits }:
-//   crew      the scheduled people: { employeeId, status, needsVan, vehicleId or null }
+//   crew      the scheduled people: { employeeId, status, hasLeft, needsVan, vehicleId or null }
 //   vehicles  the fleet's records
 //   habits    by employee id, the vans of their last 28 days, most driven first: { vehicleId, days }
 import { compareText, sortNaturally } from "./naturalOrder.js";
@@ -10,8 +10,10 @@ export const HABIT_DAYS = 28;
 export const isOffTheRoad = (vehicle) =>
 	vehicle.status === "grounded" || vehicle.status === "retired";
 
-export const lacksVan = (member) =>
-	member.needsVan && !member.vehicleId && member.status !== "declined";
+// Someone who was terminated keeps a shift that had started, as history, and is given nothing more.
+export const isWorking = (member) => member.status !== "declined" && !member.hasLeft;
+
+export const lacksVan = (member) => member.needsVan && !member.vehicleId && isWorking(member);
 
 // Turns one driver's recent assignments into their habit. Ties go to the latest van.
 export function habitOf(assignments) {
@@ -43,7 +45,7 @@ export function freeVans(day, employeeId) {
 // For each van that is a working driver's usual, whether that driver is still waiting for one.
 function claimsOn(day) {
 	const claims = new Map();
-	for (const member of day.crew.filter(({ status }) => status !== "declined")) {
+	for (const member of day.crew.filter(isWorking)) {
 		for (const vehicleId of usualVansOf(day, member.employeeId)) {
 			claims.set(vehicleId, claims.get(vehicleId) || lacksVan(member));
 		}
@@ -68,9 +70,10 @@ export const rankedVans = (day, employeeId) =>
 
 // What the next tap gives: the best van, then each other free one, then null.
 export function nextVan(day, employeeId) {
+	const member = day.crew.find((each) => each.employeeId === employeeId);
+	if (!member || !isWorking(member)) return null;
 	const ranked = rankedVans(day, employeeId);
-	const held = day.crew.find((member) => member.employeeId === employeeId)?.vehicleId;
-	return ranked[ranked.indexOf(held) + 1] ?? null;
+	return ranked[ranked.indexOf(member.vehicleId) + 1] ?? null;
 }
 
 // A driver may have several equally usual vans, so an earlier driver moves over where that
@@ -122,9 +125,19 @@ export function planFill(day) {
 	return { assigned, unfilled };
 }
 
-// Builds a day from records. Each list but the first three holds that date's rows alone.
-export function buildDay({ vehicles, shiftTypes, usualVans, shifts, rollCalls, assignments }) {
+// Builds a day from records. `shifts`, `rollCalls` and `assignments` are that date's alone.
+export function buildDay(records) {
+	const {
+		employees = [],
+		vehicles,
+		shiftTypes,
+		usualVans,
+		shifts,
+		rollCalls,
+		assignments,
+	} = records;
 	const by = (rows, key) => new Map(rows.map((row) => [row[key], row]));
+	const people = by(employees, "id");
 	const types = by(shiftTypes, "id");
 	const answers = by(rollCalls, "employeeId");
 	const vans = by(assignments, "employeeId");
@@ -134,6 +147,7 @@ export function buildDay({ vehicles, shiftTypes, usualVans, shifts, rollCalls, a
 		crew: shifts.map(({ employeeId, shiftTypeId }) => ({
 			employeeId,
 			status: answers.get(employeeId)?.status ?? "pending",
+			hasLeft: people.get(employeeId)?.status === "terminated",
 			needsVan: types.get(shiftTypeId)?.needsVan ?? false,
 			vehicleId: vans.get(employeeId)?.vehicleId ?? null,
 		})),

@@ -11,6 +11,7 @@ const van = (number, status = "active") => ({ id: `v${number}`, name: `V${number
 const members = fc.record({
 	status: fc.constantFrom("confirmed", "confirmed", "pending", "declined", "noResponse"),
 	needsVan: fc.constantFrom(true, true, true, false),
+	hasLeft: fc.constantFrom(false, false, false, false, true),
 	holdsVan: fc.constantFrom(false, false, false, true),
 	driven: fc.array(fc.nat(6), { maxLength: 4 }),
 });
@@ -30,9 +31,10 @@ const days = fc
 	)
 	.map(([crew, fleet]) => ({
 		vehicles: fleet.map((status, number) => van(number, status)),
-		crew: crew.map(({ status, needsVan, holdsVan }, number) => ({
+		crew: crew.map(({ status, hasLeft, needsVan, holdsVan }, number) => ({
 			employeeId: `e${number}`,
 			status,
+			hasLeft,
 			needsVan,
 			vehicleId: holdsVan && status !== "declined" && fleet[number] ? `v${number}` : null,
 		})),
@@ -93,6 +95,14 @@ describe("Fill", () => {
 			);
 		}));
 
+	it("plans as if someone who has left had declined", () =>
+		check((day) => {
+			const crew = day.crew.map(({ hasLeft, ...member }) =>
+				hasLeft ? { ...member, status: "declined" } : member,
+			);
+			assert.deepEqual(planFill(day), planFill({ ...day, crew }));
+		}));
+
 	it("serves confirmed drivers first when vans run short", () =>
 		check((day) => {
 			const { assigned, unfilled } = planFill(day);
@@ -133,8 +143,12 @@ describe("tapping a row", () => {
 		return offered;
 	}
 
-	it("offers each free active van once, then none", () =>
-		check((day) => assert.deepEqual(tapUntilNone(day).sort(), freeVans(day, "e0").sort())));
+	it("offers each free active van once, then none, and nothing to one who declined or left", () =>
+		check((day) => {
+			const [{ status, hasLeft }] = day.crew;
+			const expected = hasLeft || status === "declined" ? [] : freeVans(day, "e0").sort();
+			assert.deepEqual(tapUntilNone(day).sort(), expected);
+		}));
 
 	it("offers the usual van, then those that are no one's usual, then the rest", () => {
 		const member = (employeeId) => ({

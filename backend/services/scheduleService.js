@@ -2,9 +2,10 @@ import { Op } from "sequelize";
 import { addDays, dateIn, dayName, daysBetween } from "../../rules/dates.js";
 import { hasStarted } from "../../rules/rollCall.js";
 import { mustAnswerAgain, planWeekCopy, UNANSWERED } from "../../rules/schedule.js";
-import { conflict, invalid } from "../utils/errors.js";
+import { invalid } from "../utils/errors.js";
 import { ensureThread, tellEmployee } from "./chatService.js";
 import { addDayRow, dayRow } from "./dayRows.js";
+import { hasLeft, requireEmployed } from "./employment.js";
 import { applyStatus } from "./rollCallService.js";
 import { moveVanWith, takeVan } from "./vanService.js";
 
@@ -36,13 +37,7 @@ export async function changeShift(station, before, changes) {
 
 // `shift` is { date, employeeId, shiftTypeId, start, end }.
 export async function placeShift(station, { date, employeeId, shiftTypeId, start, end }) {
-	const employee = await station.db.employees.require(employeeId);
-	if (employee.status === "terminated") {
-		throw conflict(
-			"terminated",
-			`${employee.fullName} no longer works here and cannot be scheduled.`,
-		);
-	}
+	requireEmployed(await station.db.employees.require(employeeId), "scheduled");
 	const before = await dayRow(station, "scheduleEntries", { date, employeeId });
 	if (before) return changeShift(station, before, { shiftTypeId, start, end });
 	await ensureThread(station, { kind: "rollCall", date });
@@ -70,7 +65,7 @@ export async function shiftsNotStarted({ db, now, today, zone }, where) {
 }
 
 // Follows a change of the station's zone. Shifts keep their clock times, so one that had started
-// may lie ahead again.
+// may lie ahead again, and then someone who has left loses it.
 export async function rezoneShifts(station, formerZone) {
 	const { db, now, zone } = station;
 	const ahead = await shiftsNotStarted(station);
@@ -81,7 +76,8 @@ export async function rezoneShifts(station, formerZone) {
 	for (const shift of [...ahead, ...overtaken]) await moveVanWith(station, shift);
 	for (const shift of ahead.filter((each) => hasStarted(each, formerZone, now))) {
 		const rollCall = await dayRow(station, "rollCalls", shift);
-		if (rollCall.status === "noResponse" && !rollCall.overrideBy) {
+		if (hasLeft(await db.employees.get(shift.employeeId))) await clearShift(station, shift);
+		else if (rollCall.status === "noResponse" && !rollCall.overrideBy) {
 			await db.rollCalls.update(rollCall, { status: "pending" });
 		}
 	}

@@ -4,6 +4,7 @@ import { hasStarted } from "../../rules/rollCall.js";
 import { buildDay, isOffTheRoad, planFill } from "../../rules/vans.js";
 import { conflict } from "../utils/errors.js";
 import { addDayRow, dayRow } from "./dayRows.js";
+import { hasLeft, requireEmployed } from "./employment.js";
 import { beginHolding, endHolding, moveHolding } from "./holdingService.js";
 
 const nameOf = async ({ db }, employeeId) => (await db.employees.require(employeeId)).fullName;
@@ -14,14 +15,13 @@ async function assignmentOfVan({ db }, date, vehicleId) {
 
 async function giveVan(station, { date, employeeId, vehicleId }) {
 	const vehicle = await station.db.vehicles.require(vehicleId);
+	const employee = await station.db.employees.require(employeeId);
 	const shift = await dayRow(station, "scheduleEntries", { date, employeeId });
 	if (!shift || (await dayRow(station, "rollCalls", shift)).status === "declined") {
 		const why = shift ? "declined the shift" : "is not scheduled";
-		throw conflict(
-			"notScheduled",
-			`${await nameOf(station, employeeId)} ${why} on ${dayName(date)}.`,
-		);
+		throw conflict("notScheduled", `${employee.fullName} ${why} on ${dayName(date)}.`);
 	}
+	requireEmployed(employee, "given a van");
 	if (isOffTheRoad(vehicle)) {
 		throw conflict(
 			"vanUnavailable",
@@ -69,11 +69,12 @@ export async function unassignVan(station, row) {
 	return takeVan(station, row);
 }
 
-// For a van that comes back without anyone choosing it, so never one in maintenance.
+// For a van that comes back without anyone choosing it, so never one in maintenance, and never to
+// someone who has left.
 export async function assignVanIfFree(station, { date, employeeId, vehicleId }) {
 	const vehicle = vehicleId && (await station.db.vehicles.get(vehicleId));
-	if (vehicle?.status !== "active" || (await assignmentOfVan(station, date, vehicleId)))
-		return null;
+	const isFree = vehicle?.status === "active" && !(await assignmentOfVan(station, date, vehicleId));
+	if (!isFree || hasLeft(await station.db.employees.get(employeeId))) return null;
 	await assignVan(station, { date, employeeId, vehicleId });
 	return vehicle;
 }
@@ -100,6 +101,7 @@ export async function fillVans(station, { date }) {
 	const { db } = station;
 	const plan = planFill(
 		buildDay({
+			employees: await db.employees.matching({ status: "terminated" }),
 			vehicles: await db.vehicles.find(),
 			shiftTypes: await db.shiftTypes.find(),
 			usualVans: await db.usualVans.find(),
