@@ -18,7 +18,7 @@ export const addDays = remembered((date, days) =>
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 
-export const weekdayOf = (date) => new Date(date).getUTCDay();
+export const weekdayOf = remembered((date) => new Date(date).getUTCDay());
 
 export const weekStartOf = (date, weekStartsOn = 0) =>
 	addDays(date, -((weekdayOf(date) - weekStartsOn + 7) % 7));

@@ -6,7 +6,7 @@ function prepare(handle, sql) {
 	const statement = handle.prepare(sql);
 	if (!statement.reader) {
 		return (bound) => {
-			statement.run(bound);
+			statement.run(...bound);
 			return [];
 		};
 	}
@@ -14,11 +14,24 @@ function prepare(handle, sql) {
 	const names = statement.columns().map(({ name }) => name);
 	statement.raw();
 	return (bound) =>
-		statement.all(bound).map((cells) => {
+		statement.all(...bound).map((cells) => {
 			const row = {};
 			for (let index = 0; index < names.length; index += 1) row[names[index]] = cells[index];
 			return row;
 		});
+}
+
+// Binding by position is quicker than binding by name, so each $1 becomes a question mark.
+function prepareBound(handle, sql) {
+	const places = [];
+	const execute = prepare(
+		handle,
+		sql.replace(/\$(\d+)/g, (_place, number) => {
+			places.push(number - 1);
+			return "?";
+		}),
+	);
+	return (values) => execute(places.map((place) => toSqlite(values[place])));
 }
 
 // One connection. `run` takes SQL with $1, $2… as PostgreSQL does, and gives the rows.
@@ -34,11 +47,9 @@ export function openSqlite(file) {
 
 	function run(sql, values) {
 		// SQL that comes with no list of values has them written in, and seldom repeats.
-		const execute = statements.get(sql) ?? prepare(handle, sql);
-		if (values) statements.set(sql, execute);
-		const bound = {};
-		values?.forEach((value, index) => (bound[index + 1] = toSqlite(value)));
-		return execute(bound);
+		if (!values) return prepare(handle, sql)([]);
+		if (!statements.has(sql)) statements.set(sql, prepareBound(handle, sql));
+		return statements.get(sql)(values);
 	}
 
 	return { handle, run };

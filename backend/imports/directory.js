@@ -3,28 +3,21 @@ const MOST_ALIKE = 50;
 
 // Finds records by the keys that each of `keys` makes of them, as an import changes them.
 export function openDirectory(records, keys) {
-	const shelves = new Map();
-	function labelOf(by, record) {
-		const key = keys[by](record);
-		return key && `${by}:${key}`;
-	}
-	const labelsOf = (record) => Object.keys(keys).flatMap((by) => labelOf(by, record) || []);
+	const shelves = Object.fromEntries(Object.keys(keys).map((by) => [by, new Map()]));
+	const shelfOf = (by, record) => shelves[by].get(keys[by](record)) ?? [];
 
 	function remember(record, before) {
-		for (const label of before ? labelsOf(before) : []) shelves.get(label).delete(before.id);
-		for (const label of labelsOf(record)) {
-			if (!shelves.has(label)) shelves.set(label, new Map());
-			shelves.get(label).set(record.id, record);
+		if (record === before) return;
+		for (const by in keys) {
+			const former = before ? shelfOf(by, before) : [];
+			if (former.length > 0) former.splice(former.indexOf(before), 1);
+			const key = keys[by](record);
+			if (shelves[by].has(key)) shelves[by].get(key).push(record);
+			else if (key) shelves[by].set(key, [record]);
 		}
 	}
 
-	function sharing(by, values) {
-		const found = [];
-		for (const record of shelves.get(labelOf(by, values))?.values() ?? []) {
-			if (found.push(record) === MOST_ALIKE) break;
-		}
-		return found;
-	}
+	const sharing = (by, values) => shelfOf(by, values).slice(0, MOST_ALIKE);
 
 	// False only when both have this key and it differs.
 	function agree(by, one, other) {

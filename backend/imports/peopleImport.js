@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { remembered } from "../../rules/remembered.js";
 import { employeeSchema } from "../../rules/schemas/employees.js";
 import { addEmployee, editEmployee } from "../services/employeeService.js";
 import { unusedInvites } from "../services/grantService.js";
@@ -63,7 +64,8 @@ function withWholeName({ firstName, lastName, ...values }) {
 }
 
 const phoneKey = (person) => person.phone?.replace(/\D/g, "").slice(-10);
-const nameKey = (person) => keyOf(person.fullName ?? "");
+const keyOfName = remembered(keyOf);
+const nameKey = (person) => keyOfName(person.fullName ?? "");
 
 const KEYS = {
 	transporterId: (person) => person.transporterId,

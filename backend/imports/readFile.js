@@ -8,14 +8,15 @@ import { readRecords } from "./readRecords.js";
 import { requireHeader } from "./readTable.js";
 
 const SHORT_BYTES = 128 * 1024;
+// Far more than a file within the limits needs. With no ceiling, V8 lets garbage pile up instead.
+const THREAD_LIMITS = { maxOldGenerationSizeMb: 512 };
 const inTurn = takeTurns(1);
 
 async function readOnThread({ url }, bytes) {
 	const script = new URL("./readingThread.js", import.meta.url);
-	const [{ table, refusal }] = await once(
-		new Worker(script, { workerData: { url, bytes } }),
-		"message",
-	);
+	const worker = new Worker(script, { workerData: { url, bytes }, resourceLimits: THREAD_LIMITS });
+	const [{ table, refusal }] = await once(worker, "message");
+	await worker.terminate();
 	if (refusal) throw new Refusal(refusal.status, refusal.code, refusal.message, refusal.fields);
 	return table;
 }

@@ -75,16 +75,19 @@ async function begin(station, table, { weekStart: given, publishedAt, overwrite,
 			return weeks.get(weekStart).get(driver.id);
 		},
 
-		async save(_stored, { transporterId, week, ...metrics }, warn) {
+		async save(stored, { transporterId, week, ...metrics }, warn) {
 			const weekStart = weekOf(week, warn);
 			const employeeId = drivers.get(transporterId).id;
 			// A driver who is added to a week later shares its dispute deadline.
 			const [ofWeek] = weeks.get(weekStart).values();
-			const values = { ...metrics, employeeId, weekStart };
-			values.publishedAt = publishedAt ?? ofWeek?.publishedAt;
-			if (values.overallScore === undefined) throw badRow("The overall score is blank.");
+			if (metrics.overallScore === undefined) throw badRow("The overall score is blank.");
 			if (weekStart > station.today) warn(`The week of ${dayName(weekStart)} has not begun yet.`);
-			return saveScorecard(station, values);
+			return saveScorecard(station, stored, {
+				employeeId,
+				weekStart,
+				publishedAt: publishedAt ?? ofWeek?.publishedAt,
+				...metrics,
+			});
 		},
 	};
 }

@@ -13,6 +13,7 @@ function describe(kind, { attributes: own, ...details }) {
 		...details,
 		attributes,
 		columns,
+		defaults: Object.fromEntries(columns.map((name) => [name, attributes[name].defaultValue])),
 		sql: statementsFor(kind, columns),
 		publicColumns: columns.filter((name) => !attributes[name].secret),
 		decoded: columns.filter((name) => attributes[name].decode),

@@ -14,6 +14,10 @@ const withoutUndefined = (where) =>
 			.map((key) => [key, where[key]]),
 	);
 
+// Only JSON columns hold lists and objects.
+const encode = (value) =>
+	typeof value === "object" && value !== null ? JSON.stringify(value) : value;
+
 // As SQLite says it, and as PostgreSQL does.
 const isTakenId = ({ code, constraint }) =>
 	code === "SQLITE_CONSTRAINT_PRIMARYKEY" || constraint?.endsWith("_pkey");
@@ -30,10 +34,6 @@ export class Table {
 			if (row[name] !== null) row[name] = this.model.attributes[name].decode(row[name]);
 		}
 		return row;
-	}
-
-	#encode(name, value) {
-		return this.model.attributes[name].isJson && value !== null ? JSON.stringify(value) : value;
 	}
 
 	#record(before, after) {
@@ -78,18 +78,16 @@ export class Table {
 	}
 
 	async insert(values) {
-		const { sql, columns, attributes } = this.model;
-		const row = {};
-		for (const name of columns) row[name] = values[name] ?? attributes[name].defaultValue;
+		const { sql, defaults } = this.model;
+		// The defaults are in the order of the statement's columns.
+		const row = { ...defaults };
+		for (const name in values) if (name in row) row[name] = values[name] ?? row[name];
 		row.id ??= randomUUID();
 		row.orgId = this.scope.orgId;
 		row.version = this.scope.version;
 
 		try {
-			await this.scope.run(
-				sql.insert,
-				columns.map((name) => this.#encode(name, row[name])),
-			);
+			await this.scope.run(sql.insert, Object.values(row).map(encode));
 		} catch (error) {
 			throw isTakenId(error) ? conflict("idTaken", "That id is already in use.") : error;
 		}
@@ -99,15 +97,13 @@ export class Table {
 
 	// Writes the fields that differ from `row`, and nothing if none does. Gives the new row.
 	async update(row, patch) {
-		const changed = definedIn(patch).filter(
-			([name, value]) => this.#encode(name, value) !== this.#encode(name, row[name]),
-		);
+		const changed = definedIn(patch).filter(([name, value]) => encode(value) !== encode(row[name]));
 		if (changed.length === 0) return row;
 
 		const [updated] = await this.scope.run(this.model.sql.update(changed.map(([name]) => name)), [
 			row.id,
 			this.scope.version,
-			...changed.map(([name, value]) => this.#encode(name, value)),
+			...changed.map(([, value]) => encode(value)),
 		]);
 		this.#record(row, this.#decode(updated));
 		return updated;

@@ -40,7 +40,7 @@ describe("someone who is terminated during their shift", () => {
 		assert.deepEqual(refusalOf(byHand), [409, "terminated"]);
 		assert.equal(
 			byHand.body.error.message,
-			"Lee Leaver no longer works here and cannot be given a van.",
+			"Lee Leaver no longer works here and cannot be given a van. Rehire them first.",
 		);
 		assert.deepEqual(await holders(), [leaver.id]);
 

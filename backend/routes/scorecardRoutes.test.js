@@ -48,7 +48,7 @@ describe("scorecards", () => {
 		const { cards, owner, board } = await scoredStation({ Ana: [95, 900] });
 		const { id, employeeId } = cards.Ana;
 		const saved = await api.server.queue.write(owner.user.orgId, (station) =>
-			saveScorecard(station, {
+			saveScorecard(station, cards.Ana, {
 				employeeId,
 				weekStart: LAST_WEEK,
 				overallScore: 60,

@@ -1,6 +1,7 @@
 import { Op } from "sequelize";
 import { conflict } from "../utils/errors.js";
 import { logAccess } from "./accessLogService.js";
+import { requireEmployed } from "./employment.js";
 import { cancelCodesBeyond, cancelResetCodes, requireGrant } from "./grantService.js";
 import { endSessions } from "./sessionService.js";
 
@@ -12,11 +13,6 @@ export async function requireFreeEmail(station, email) {
 	if (!(await hasAccount(station, email))) return;
 	const message = "That email already has an account.";
 	throw conflict("emailTaken", message, { email: message });
-}
-
-export function requireEmployed({ fullName, status }) {
-	if (status !== "terminated") return;
-	throw conflict("terminated", `${fullName} no longer works here. Rehire them first.`);
 }
 
 export async function requireAnotherOwner({ db }, { id, role, active }) {
@@ -43,7 +39,7 @@ export async function changeAccount(station, { id, ...changes }) {
 	if (role === before.role && active === before.active) return before;
 
 	const employee = await db.employees.get(before.employeeId);
-	if (active && !before.active) requireEmployed(employee);
+	if (active && !before.active) requireEmployed(employee, "given access");
 	await requireAnotherOwner(station, before);
 	const user = await db.users.update(before, { role, active });
 	await db.employees.update(employee, { role });

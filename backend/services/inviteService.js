@@ -4,7 +4,8 @@ import { present } from "../sync/views.js";
 import { conflict } from "../utils/errors.js";
 import { hashOfCode, newCode } from "../utils/secrets.js";
 import { logAccess } from "./accessLogService.js";
-import { addAccount, hasAccount, requireEmployed, requireFreeEmail } from "./accountService.js";
+import { addAccount, hasAccount, requireFreeEmail } from "./accountService.js";
+import { hasLeft, requireEmployed } from "./employment.js";
 import { cancelInvites, couldGrant, requireGrant, unusedInvites } from "./grantService.js";
 import { hashNewPassword } from "./passwordService.js";
 import { noAccess, openSession } from "./sessionService.js";
@@ -16,7 +17,7 @@ async function personToInvite(station, { email, role, employeeId, fullName }) {
 	if (invited) return db.employees.get(invited.employeeId);
 	const known = await db.employees.matching({ email });
 	return (
-		known.find(({ status }) => status !== "terminated") ??
+		known.find((person) => !hasLeft(person)) ??
 		known[0] ??
 		db.employees.insert({ fullName: fullName ?? email.split("@")[0], email, role })
 	);
@@ -52,7 +53,7 @@ export async function invitePerson(station, details) {
 	const terms = { ...details, employeeId: employee.id };
 	// Whoever holds the code becomes this person, with their record and history.
 	requireGrant(station, employee.role);
-	requireEmployed(employee);
+	requireEmployed(employee, "invited");
 	if ((await db.users.matching({ employeeId: employee.id })).length > 0) {
 		throw conflict("hasAccount", `${employee.fullName} already has an account.`);
 	}
@@ -110,7 +111,7 @@ export async function redeemInvite({ database, queue }, { code, email, password 
 		const issuer = await db.users.get(invite.issuedBy);
 		const employee = await db.employees.get(invite.employeeId);
 		const stands = [invite.role, employee.role].every((role) => couldGrant(issuer, role));
-		if (!stands || employee.status === "terminated") throw noAccess();
+		if (!stands || hasLeft(employee)) throw noAccess();
 		await db.invites.update(invite, { usedAt: timestamp });
 		const user = await addAccount(station, { employee, email, role: invite.role, passwordHash });
 		return openSession(station, user, { ...caller, action: "joined" });

@@ -3,35 +3,26 @@ import { METRICS, tierOf } from "../../rules/scores.js";
 import { conflict } from "../utils/errors.js";
 import { moveDeadlines } from "./disputeService.js";
 
-async function storedFor({ db }, { employeeId, weekStart }) {
-	const [stored] = await db.scorecards.matching({ employeeId, weekStart });
-	return stored;
-}
-
-// Stores a driver's week whole, so a metric that `values` lacks becomes null. A week that is there
+// Stores a driver's week whole, so a metric that `values` lacks becomes null. A week that is `stored`
 // already keeps its id and publishedAt, and with them its disputes and their deadlines.
-export async function saveScorecard(station, values) {
-	const { db, timestamp } = station;
-	const figures = {
-		...Object.fromEntries(METRICS.map(({ name }) => [name, values[name] ?? null])),
-		tier: tierOf(values.overallScore),
-	};
-	const stored = await storedFor(station, values);
-	if (stored) return db.scorecards.update(stored, figures);
-	return db.scorecards.insert({
-		...values,
-		...figures,
-		publishedAt: values.publishedAt ?? timestamp,
-	});
+export function saveScorecard({ db, timestamp }, stored, values) {
+	const tier = tierOf(values.overallScore);
+	if (!stored)
+		return db.scorecards.insert({ tier, ...values, publishedAt: values.publishedAt ?? timestamp });
+	const figures = { tier };
+	for (const { name } of METRICS) figures[name] = values[name] ?? null;
+	return db.scorecards.update(stored, figures);
 }
 
 export async function addScorecard(station, values) {
-	const { fullName } = await station.db.employees.require(values.employeeId);
-	if (await storedFor(station, values)) {
-		const message = `${fullName} already has a scorecard for the week of ${dayName(values.weekStart)}.`;
+	const { db } = station;
+	const { employeeId, weekStart } = values;
+	const { fullName } = await db.employees.require(employeeId);
+	if ((await db.scorecards.matching({ employeeId, weekStart })).length > 0) {
+		const message = `${fullName} already has a scorecard for the week of ${dayName(weekStart)}.`;
 		throw conflict("scorecardExists", message, { weekStart: message });
 	}
-	return saveScorecard(station, values);
+	return saveScorecard(station, null, values);
 }
 
 export async function editScorecard(station, { id, ...changes }) {

@@ -1,29 +1,38 @@
 // The rows that one write changed: for each, how it was at first and how it is now.
 export class Changes {
-	#byRow = new Map();
+	#byKind = new Map();
 
 	constructor(version) {
 		this.version = version;
 	}
 
 	record(kind, before, after) {
+		if (!this.#byKind.has(kind)) this.#byKind.set(kind, new Map());
+		const byId = this.#byKind.get(kind);
 		const { id } = after ?? before;
-		const first = this.#byRow.get(kind + id) ?? { before };
-		this.#byRow.set(kind + id, { kind, id, before: first.before, after, version: this.version });
+		const earlier = byId.get(id);
+		if (earlier) earlier.after = after;
+		else byId.set(id, { kind, id, before, after, version: this.version });
+	}
+
+	get isEmpty() {
+		return this.#byKind.size === 0;
+	}
+
+	of(kind) {
+		return [...(this.#byKind.get(kind)?.values() ?? [])];
 	}
 
 	all() {
-		return [...this.#byRow.values()];
+		return [].concat(...[...this.#byKind.keys()].map((kind) => this.of(kind)));
 	}
 
 	// Every version, old and new, of the changed rows of one kind.
 	rowsOf(kind) {
-		return this.all()
-			.filter((change) => change.kind === kind)
-			.flatMap(({ before, after }) => [before, after].filter(Boolean));
+		return this.of(kind).flatMap(({ before, after }) => [before, after].filter(Boolean));
 	}
 
 	touch(...kinds) {
-		return this.all().some(({ kind }) => kinds.includes(kind));
+		return kinds.some((kind) => this.#byKind.has(kind));
 	}
 }

@@ -7,15 +7,19 @@ const emptyFrame = (epoch) => ({ epoch, changed: {}, removed: {} });
 // oldest first. A row that they made and removed again still gets one, because its author, or a
 // snapshot taken in between, has it.
 export function frameFor(viewer, changes) {
-	const latest = new Map();
+	const latest = {};
 	for (const { kind, id, before, after, version } of changes) {
 		const record = present(viewer, kind, after);
-		if (record) latest.set(kind + id, ["changed", kind, record]);
-		else if (maySee(viewer, kind, before))
-			latest.set(kind + id, ["removed", kind, { id, version }]);
+		if (!record && !maySee(viewer, kind, before)) continue;
+		(latest[kind] ??= new Map()).set(
+			id,
+			record ? ["changed", record] : ["removed", { id, version }],
+		);
 	}
 	const frame = emptyFrame(viewer.epoch);
-	for (const [part, kind, entry] of latest.values()) (frame[part][kind] ??= []).push(entry);
+	for (const [kind, byId] of Object.entries(latest)) {
+		for (const [part, entry] of byId.values()) (frame[part][kind] ??= []).push(entry);
+	}
 	return frame;
 }
 
@@ -34,21 +38,39 @@ export function eventsOf(frame) {
 	return [...events];
 }
 
-// Splits listeners of one role into those who get the same frame, so that it is built and encoded
-// once: everyone who owns none of the changed rows together, and each owner alone.
-export function audiencesOf(roleViewer, listeners, changes) {
-	const owners = new Set();
-	for (const { kind, before, after } of changes) {
+// Gives the changes that anyone of the role may see, and by user or employee id those that they own.
+function byConcern(roleViewer, changes) {
+	const anyone = { ...roleViewer, id: undefined, employeeId: undefined };
+	const shared = [];
+	const owned = new Map();
+	for (const change of changes) {
+		const { kind, before, after } = change;
+		if (maySee(anyone, kind, after) || maySee(anyone, kind, before)) shared.push(change);
 		for (const row of [before, after]) {
-			if (row) for (const owner of ownersOf(roleViewer, kind, row)) owners.add(owner);
+			for (const owner of row ? ownersOf(roleViewer, kind, row) : []) {
+				if (!owned.has(owner)) owned.set(owner, []);
+				owned.get(owner).push(change);
+			}
 		}
 	}
+	return { shared, owned };
+}
+
+// Splits listeners of one role into those who get the same frame, so that it is built and encoded
+// once: everyone who owns none of the changed rows together, and each owner alone.
+// Gives [{ listeners, frame }].
+export function audiencesOf(roleViewer, listeners, changes) {
+	const { shared, owned } = byConcern(roleViewer, changes);
 	const audiences = new Map();
 	for (const listener of listeners) {
 		const { id, employeeId } = listener.user;
-		const key = owners.has(id) || owners.has(employeeId) ? id : "everyone";
+		const key = owned.has(id) || owned.has(employeeId) ? id : "everyone";
 		if (!audiences.has(key)) {
-			audiences.set(key, { viewer: { ...roleViewer, id, employeeId }, listeners: [] });
+			const theirs = shared.concat(owned.get(id) ?? [], owned.get(employeeId) ?? []);
+			// Commits from other processes can also arrive out of order.
+			theirs.sort((a, b) => a.version - b.version);
+			const frame = frameFor({ ...roleViewer, id, employeeId }, theirs);
+			audiences.set(key, { listeners: [], frame });
 		}
 		audiences.get(key).listeners.push(listener);
 	}

@@ -1,6 +1,6 @@
 // Sends each commit to the sockets of this process, as far as each may see it.
 import { DRIVERS, STAFF } from "../../rules/abilities.js";
-import { audiencesOf, eventsOf, frameFor } from "./frames.js";
+import { audiencesOf, eventsOf } from "./frames.js";
 import { viewerOf } from "./views.js";
 
 // In the rush every driver would get a frame for every colleague. They can wait this long.
@@ -20,17 +20,14 @@ export function createHub(io) {
 			const roleViewer = viewerOf(listeners[0].user, station.organisation, Date.now());
 			for (const audience of audiencesOf(roleViewer, listeners, changes)) {
 				const sockets = io.local.to(audience.listeners.map(({ socket }) => socket.id));
-				for (const [event, payload] of eventsOf(frameFor(audience.viewer, changes))) {
-					sockets.emit(event, payload);
-				}
+				for (const [event, payload] of eventsOf(audience.frame)) sockets.emit(event, payload);
 			}
 		}
 	}
 
 	function sendGathered(station) {
 		clearTimeout(station.timer);
-		// Commits from other processes can arrive out of order.
-		const gathered = station.gathered.sort((a, b) => a.version - b.version);
+		const { gathered } = station;
 		Object.assign(station, { timer: null, gathered: [] });
 		send(station, DRIVERS, gathered);
 	}

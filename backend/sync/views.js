@@ -41,7 +41,7 @@ function fitsRole({ where }, row, viewer) {
 	return true;
 }
 
-const ownersIn = (row, { column }) => [row[column]].flat();
+const ownersIn = (row, { column }) => (Array.isArray(row[column]) ? row[column] : [row[column]]);
 
 const fits = (grant, row, viewer) =>
 	fitsRole(grant, row, viewer) &&

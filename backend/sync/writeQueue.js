@@ -39,7 +39,7 @@ export function createWriteQueue({ database, afterWrite, onCommit, log }) {
 		const user = job.auth && (await currentUser(run, job.auth));
 		const station = openStation(database, { run, organisation: batch.organisation, user, changes });
 		let result = await job.work(station);
-		if (changes.all().length > 0) await afterWrite(station);
+		if (!changes.isEmpty) await afterWrite(station);
 		if (job.finish) result = await job.finish(station, result);
 
 		for (const change of changes.all()) {

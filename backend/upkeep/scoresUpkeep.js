@@ -13,9 +13,10 @@ import {
 import { weekFigures } from "../../rules/scores.js";
 import { latestScorecards } from "../services/scorecardService.js";
 
-async function refreshWeek({ db, organisation }, weekStart) {
+async function refreshWeek({ db, organisation, run }, weekStart) {
 	const id = summaryId("scorecardWeeks", organisation.id, weekStart);
-	const scores = (await db.scorecards.matching({ weekStart })).map((card) => card.overallScore);
+	const sql = `SELECT "overallScore" FROM scorecards WHERE "orgId" = $1 AND "weekStart" = $2`;
+	const scores = (await run(sql, [organisation.id, weekStart])).map((card) => card.overallScore);
 	if (scores.length > 0) {
 		await db.scorecardWeeks.put({ id, weekStart, count: scores.length, ...weekFigures(scores) });
 	} else await db.scorecardWeeks.remove(await db.scorecardWeeks.require(id));
@@ -74,16 +75,15 @@ async function refreshBoards(station) {
 	}
 }
 
-const altersListing = ({ kind, before, after }) =>
-	kind === "employees" &&
-	before &&
-	(before.fullName !== after?.fullName || before.status !== after?.status);
+const altersListing = ({ before, after }) =>
+	before && (before.fullName !== after?.fullName || before.status !== after?.status);
 
 export async function afterWrite(station) {
-	const changes = station.changes.all();
-	const scored = changes.filter(({ kind }) => kind === "scorecards");
+	const { changes } = station;
+	const scored = changes.of("scorecards");
 	await adjustTotals(station, scored);
 	const weeks = new Set(scored.map(({ before, after }) => (after ?? before).weekStart));
 	for (const weekStart of weeks) await refreshWeek(station, weekStart);
-	if (scored.length > 0 || changes.some(altersListing)) await refreshBoards(station);
+	if (scored.length > 0 || changes.of("employees").some(altersListing))
+		await refreshBoards(station);
 }
