@@ -1,8 +1,8 @@
 // Rows that exist once per day, person or station take their id from what they stand for, so a
 // device with no network knows it. Changing a formula here orphans stored rows.
-import { v5 } from "uuid";
+import { parse, v5 } from "uuid";
 
-const NAMESPACE = "7b0e5c1e-3f52-4a8b-9c57-6d1f0a2e84b3";
+const NAMESPACE = parse("7b0e5c1e-3f52-4a8b-9c57-6d1f0a2e84b3");
 
 const derive = (...parts) => v5(parts.join(":"), NAMESPACE);
 

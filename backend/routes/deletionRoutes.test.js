@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { direct, say, uploadPhoto } from "../testing/chatting.js";
+import { addScorecard } from "../testing/scoreFixtures.js";
 import { PASSWORD } from "../testing/stationBuilder.js";
 import { EVENING, eventually, TODAY, TOMORROW, useTestServer } from "../testing/testServer.js";
 
@@ -183,6 +184,15 @@ test("someone who is already erased gets no new request", async () => {
 	await erase(owner, { employeeId });
 	const { status, body } = await owner.post("/deletion-requests", { employeeId });
 	assert.deepEqual([status, body.error.code], [409, "alreadyErased"]);
+});
+
+test("a manager who coached themself can be erased", async () => {
+	const station = await bed.station();
+	const manager = await station.addPerson("manager");
+	const { id: scorecardId, employeeId } = await addScorecard(station, manager, 61);
+	await manager.create("/outreach", { employeeId, scorecardId, sentText: "Note to self" });
+	await erase(station.owner, manager);
+	assert.deepEqual(await tablesHolding(/Note to self/), []);
 });
 
 test("chat photos go, unless they were ever on an incident", async () => {

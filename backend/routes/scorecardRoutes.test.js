@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
+import { addDays } from "../../rules/dates.js";
 import { saveScorecard } from "../services/scorecardService.js";
 import { addDispute, addScorecard, LAST_WEEK } from "../testing/scoreFixtures.js";
 import { EVENING, eventually, useTestServer } from "../testing/testServer.js";
@@ -42,6 +43,19 @@ describe("scorecards", () => {
 		assert.deepEqual(Object.keys(edit.body.error.fields).sort(), Object.keys(bad).sort());
 		const again = { employeeId: cards.Ana.employeeId, weekStart: LAST_WEEK, overallScore: 1 };
 		assert.equal((await owner.post("/scorecards", again)).body.error.code, "scorecardExists");
+	});
+
+	it("reach a driver's snapshot for 110 weeks, and their list for ever", async () => {
+		const station = await api.station();
+		const driver = await station.addPerson();
+		const weeks = Array.from({ length: 112 }, (_, ago) => addDays(LAST_WEEK, -7 * ago));
+		await Promise.all(weeks.map((weekStart) => addScorecard(station, driver, 80, { weekStart })));
+		const weeksOf = (scorecards) => scorecards.map(({ weekStart }) => weekStart);
+		assert.deepEqual(
+			weeksOf((await driver.must("get", "/sync")).records.scorecards),
+			weeks.slice(0, 110),
+		);
+		assert.deepEqual(weeksOf(await driver.list("/scorecards")), weeks);
 	});
 
 	it("keep their id and publishedAt when saved again, and nothing else", async () => {

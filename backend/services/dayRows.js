@@ -5,4 +5,4 @@ export const dayRow = ({ db }, kind, { date, employeeId }) =>
 	db[kind].get(dayRowId(kind, date, employeeId));
 
 export const addDayRow = ({ db }, kind, row) =>
-	db[kind].insert({ ...row, id: dayRowId(kind, row.date, row.employeeId) });
+	db[kind].insert({ id: dayRowId(kind, row.date, row.employeeId), ...row });

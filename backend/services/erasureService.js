@@ -24,7 +24,8 @@ const FREE_TEXT = {
 };
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
-const mentioning = (employeeId) => ({ mentions: { [Op.substring]: employeeId } });
+// The first test lets the database use its index of notices.
+const mentioning = (employeeId) => ({ mentions: { [Op.ne]: "[]", [Op.substring]: employeeId } });
 
 // Notices and invites remember names and addresses that the person has since changed.
 async function identityOf({ db }, employee, user) {
@@ -107,6 +108,7 @@ async function redactRecords({ db }, { redact }) {
 	for (const [kind, columns] of Object.entries(FREE_TEXT)) {
 		const filled = { [Op.or]: columns.map((column) => ({ [column]: { [Op.ne]: "" } })) };
 		for (const row of await db[kind].find(filled)) {
+			if (columns.every((column) => redact(row[column]) === row[column])) continue;
 			const redacted = columns.map((column) => [column, redact(row[column])]);
 			await db[kind].update(row, Object.fromEntries(redacted));
 		}
@@ -156,11 +158,12 @@ export async function erasePerson(station, employeeId) {
 		transporterId: null,
 		notes: "",
 	});
+	// First, since coaching that they sent themself is among their own notices.
+	await eraseReasonsAndCoaching(station, employeeId);
 	if (user) {
 		await eraseChatPhotos(station, user.id);
 		await eraseOwnNotices(station, user.id);
 	}
-	await eraseReasonsAndCoaching(station, employeeId);
 	await eraseApplications(station, redaction);
 	await redactMessages(station, identity, redaction);
 	await redactRecords(station, redaction);

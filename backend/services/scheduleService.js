@@ -97,7 +97,9 @@ export async function copyWeek(station, { from, to }) {
 	for (const date of new Set(planned.map((shift) => shift.date))) {
 		await ensureThread(station, { kind: "rollCall", date });
 	}
-	for (const shift of planned)
-		await addShift(station, { ...types.get(shift.shiftTypeId), ...shift });
+	for (const shift of planned) {
+		const { start, end } = types.get(shift.shiftTypeId);
+		await addShift(station, { start, end, ...shift });
+	}
 	return { copied: planned.length };
 }

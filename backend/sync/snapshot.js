@@ -9,24 +9,31 @@ function reachOn(today, { field, from, to, or }) {
 	return { field, from: dateAt(from), to: dateAt(to), or };
 }
 
-// Each is a search of its own, since an OR would keep the database from using its indexes.
-function reachConditions(reach) {
-	if (!reach) return [{}];
+// The rows of a grant that are within reach. Each is a search of its own, since an OR would keep
+// the database from using its indexes.
+function searchesFor(granted, reach) {
+	if (!reach) return [granted];
 	const { field, from = "", to, or } = reach;
-	const recent = { [field]: { [Op.gte]: from, ...(to && { [Op.lte]: to }) } };
-	return or ? [recent, or] : [recent];
+	const recent = {
+		[Op.and]: [granted, { [field]: { [Op.gte]: from, ...(to && { [Op.lte]: to }) } }],
+	};
+	if (!or) return [recent];
+	// Given two lists for one column, SQLite reads every row of the first.
+	const inBoth = Object.entries(or).map(([column, values]) => [
+		column,
+		values.filter((value) => granted[column]?.includes(value) ?? true),
+	]);
+	return [recent, { ...granted, ...Object.fromEntries(inBoth) }];
 }
 
 async function recordsOf({ actor, db }, kind, reach) {
-	const limit = VISIBILITY[kind].reach?.limit;
 	// Ties are settled too, or two snapshots could cut a week of scorecards at different rows.
 	const latestFirst = [reach?.field, "version", "id"].map((column) => [column, "DESC"]);
-	const options = limit && { limit, order: latestFirst };
 	const records = new Map();
 	for (const grant of grantsFor(actor.role, kind)) {
-		for (const condition of reachConditions(reach)) {
-			const where = { [Op.and]: [grantCondition(actor, kind, grant), condition] };
-			for (const row of await db[kind].find(where, options)) {
+		const limit = grant.limit ?? VISIBILITY[kind].reach?.limit;
+		for (const where of searchesFor(grantCondition(actor, kind, grant), reach)) {
+			for (const row of await db[kind].find(where, limit && { limit, order: latestFirst })) {
 				records.set(row.id, present(actor, kind, row));
 			}
 		}

@@ -6,6 +6,7 @@
 //   where   (viewer) => { column: [values] }, the same for everyone in a role
 //   own     the rows whose `column` is, or lists, the viewer's `key`
 //   only    the fields sent besides id and version; or `except`, the fields left out
+//   limit   how many of its rows a snapshot holds, in place of the reach's limit
 // reach: `field` from and to so many days from today, the latest `limit` rows of each grant,
 // and whatever matches `or`. With no reach, a snapshot holds every row.
 import { DRIVERS, MANAGERS, OWNERS, ROLES, STAFF } from "../../rules/abilities.js";
@@ -14,6 +15,7 @@ const DISPATCHERS = ["dispatcher"];
 const theirOwn = { column: "employeeId", key: "employeeId" };
 const asMember = { column: "memberIds", key: "id" };
 const rollCallDays = (viewer) => ({ date: [viewer.today, viewer.tomorrow] });
+const WEEKS_HELD = 110;
 const STAFF_ONLY_ANSWER_FIELDS = ["reason", "freedVehicleId", "coveredBy"];
 
 export const VISIBILITY = {
@@ -69,7 +71,7 @@ export const VISIBILITY = {
 		grants: [
 			{ to: ROLES, where: () => ({ kind: ["org", "rollCall"] }) },
 			{ to: STAFF, where: () => ({ kind: ["staff"] }) },
-			{ to: ROLES, own: asMember },
+			{ to: ROLES, where: () => ({ kind: ["direct"] }), own: asMember },
 		],
 		reach: { field: "date", from: -14, to: 21, or: { kind: ["org", "staff", "direct"] } },
 	},
@@ -85,10 +87,10 @@ export const VISIBILITY = {
 
 	dashboards: { grants: [{ to: STAFF }] },
 	scorecards: {
-		grants: [{ to: MANAGERS }, { to: DRIVERS, own: theirOwn }],
+		grants: [{ to: MANAGERS }, { to: DRIVERS, own: theirOwn, limit: WEEKS_HELD }],
 		reach: { field: "weekStart", limit: 400 },
 	},
-	scorecardWeeks: { grants: [{ to: MANAGERS }], reach: { field: "weekStart", limit: 110 } },
+	scorecardWeeks: { grants: [{ to: MANAGERS }], reach: { field: "weekStart", limit: WEEKS_HELD } },
 	leaderboards: { grants: [{ to: [...MANAGERS, ...DRIVERS] }] },
 	disputes: {
 		grants: [{ to: MANAGERS }, { to: DRIVERS, own: theirOwn }],
