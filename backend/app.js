@@ -31,7 +31,7 @@ export function createApp(server) {
 	app.set("etag", false);
 	app.set("trust proxy", server.settings.trustedProxies);
 	if (server.log.isLevelEnabled("debug")) app.use(logAnswers(server.log));
-	app.use(securityHeaders(server.settings), stampAnswer, compression(QUICKLY));
+	app.use(securityHeaders(), stampAnswer, compression(QUICKLY));
 	app.use(apiRouter(server), webApp());
 	app.use((_request, _response, next) => next(notFound("route")));
 	app.use(answerError(server.log));

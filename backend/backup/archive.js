@@ -12,11 +12,10 @@ import { toTimestamp } from "../../rules/dates.js";
 import { embeddedFile } from "../config/embeddedEngine.js";
 import { newSafetyCopy } from "../config/safetyCopies.js";
 import { VERSION } from "../config/version.js";
+import { photosIn } from "../photos/files.js";
 import { OperatorError } from "../utils/operatorError.js";
 
 const MANIFEST = "manifest.json";
-
-export const photosIn = (dataDir) => join(dataDir, "photos");
 
 // Paths from the photo folder.
 export async function listPhotos(dataDir) {

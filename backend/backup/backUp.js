@@ -5,8 +5,9 @@ import { withEngine } from "../config/database.js";
 import { embeddedFile } from "../config/embeddedEngine.js";
 import { migrate, migrationsNamed } from "../config/migrate.js";
 import { requireData } from "../config/records.js";
+import { photosIn } from "../photos/files.js";
 import { OperatorError } from "../utils/operatorError.js";
-import { listPhotos, packArchive, photosIn, withStaging } from "./archive.js";
+import { listPhotos, packArchive, withStaging } from "./archive.js";
 import { columnsByTable, copyTables } from "./copyTables.js";
 
 const sizeOf = (file) => statSync(file, { throwIfNoEntry: false })?.size;

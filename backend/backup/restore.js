@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { open, rename, rm } from "node:fs/promises";
+import { rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { withEngine } from "../config/database.js";
 import { lockData } from "../config/dataLock.js";
@@ -8,9 +8,11 @@ import { embeddedFile } from "../config/embeddedEngine.js";
 import { migrate } from "../config/migrate.js";
 import { requireData } from "../config/records.js";
 import { newSafetyCopy } from "../config/safetyCopies.js";
+import { photosIn } from "../photos/files.js";
 import { RELAY_NAME } from "../sync/relay.js";
+import { flush } from "../utils/flush.js";
 import { OperatorError } from "../utils/operatorError.js";
-import { listPhotos, photosIn, unpackArchive, withStaging } from "./archive.js";
+import { listPhotos, unpackArchive, withStaging } from "./archive.js";
 import { copyDatabase, linkPhotos } from "./backUp.js";
 import { columnsByTable, copyTables } from "./copyTables.js";
 
@@ -31,11 +33,6 @@ async function requireNoServer(postgres) {
 async function withDataLock(dataDir, work) {
 	const unlock = lockData(dataDir);
 	return work().finally(unlock);
-}
-
-async function flush(path) {
-	const file = await open(path);
-	await file.sync().finally(() => file.close());
 }
 
 // Brings the unpacked database up to this release. The new epoch tells devices that versions have

@@ -1,45 +1,11 @@
 import { Op } from "sequelize";
-import { z } from "zod";
-import { id, text } from "../../rules/schemas/fields.js";
 import { readStation } from "../sync/station.js";
 import { grantsFor, presentAll, visibleTo } from "../sync/views.js";
-import { MODELS } from "../models/index.js";
-import { invalid } from "../utils/errors.js";
+import { afterCursor, cursorOf } from "./pages.js";
 import { sendReusable } from "./reusedAnswers.js";
 
-const LIMIT_ERROR = "Give a whole number from 1 to 1,000";
-
-export const pageSchema = z.object({
-	limit: z
-		.string({ error: LIMIT_ERROR })
-		.regex(/^([1-9]\d{0,2}|1000)$/, LIMIT_ERROR)
-		.transform(Number)
-		.optional(),
-	after: z.string({ error: "Give the next of an earlier page" }).max(4000).optional(),
-});
-
-const cursorOf = (row, by) => Buffer.from(JSON.stringify([row[by], row.id])).toString("base64url");
-
-function afterCursor(kind, { by, newestFirst }, cursor) {
-	const isText = MODELS[kind].attributes[by].type.key === "TEXT";
-	const position = z.tuple([isText ? text(2000) : z.int32(), id()]);
-	try {
-		const parts = JSON.parse(Buffer.from(cursor, "base64url"));
-		position.parse(parts);
-		const [beyond, reached] = newestFirst ? [Op.lt, Op.lte] : [Op.gt, Op.gte];
-		return {
-			[Op.and]: [
-				{ [by]: { [reached]: parts[0] } },
-				{ [Op.or]: [{ [by]: { [beyond]: parts[0] } }, { id: { [beyond]: parts[1] } }] },
-			],
-		};
-	} catch {
-		throw invalid("after", "Give the next of an earlier page");
-	}
-}
-
 // One page of the rows that the actor may see, as { items, next }. `list` is a route's.
-async function readPage(station, kind, list, { limit = 200, after, ...filters }) {
+async function readPage(station, kind, list, { limit, after, ...filters }) {
 	const { actor, db } = station;
 	const { by = "id", newestFirst, where = (given) => given } = list;
 	const filter = Object.entries(filters).filter(([, value]) => value !== undefined);

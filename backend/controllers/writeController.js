@@ -3,6 +3,7 @@ import { id } from "../../rules/schemas/fields.js";
 import { requireAbility } from "../middleware/authenticate.js";
 import { frameFor } from "../sync/frames.js";
 import { findReceipt, replayedFrame, storeReceipt } from "../sync/receipts.js";
+import { readStation } from "../sync/station.js";
 import { present, viewerOf } from "../sync/views.js";
 import { parseInput } from "./input.js";
 
@@ -36,10 +37,19 @@ async function repeatOf(station, route, receipt) {
 	return { item: present(station.actor, route.kind, row), frame };
 }
 
+// A repeat is not prepared again: it would store a second photo, or find the password changed.
+async function prepare(server, route, { auth, input, repeatable }) {
+	if (!route.prepare) return input;
+	const isRepeat =
+		repeatable &&
+		(await readStation(server.database, auth, (station) => findReceipt(station, repeatable)));
+	return isRepeat ? null : route.prepare(server, input, auth);
+}
+
 // Runs a route's write for HTTP or the socket. `repeatable` is { key, request }, or null.
 export async function performWrite(server, route, { auth, input, repeatable }) {
 	await server.limits.spend("writes", auth.id);
-	const prepared = route.prepare ? await route.prepare(server, input, auth) : input;
+	const prepared = await prepare(server, route, { auth, input, repeatable });
 	let receipt;
 
 	async function work(station) {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { remembered } from "../../rules/remembered.js";
 import { employeeSchema } from "../../rules/schemas/employees.js";
 import { addEmployee, editEmployee } from "../services/employeeService.js";
+import { hasLeft } from "../services/employment.js";
 import { unusedInvites } from "../services/grantService.js";
 import { code, keyOf, keyword, name, paragraphs, phone, words } from "./cells.js";
 import { dateReader } from "./dateCells.js";
@@ -102,7 +103,7 @@ function findPerson({ sharing, agree }, { workPhone, ...row }, taken) {
 }
 
 async function savePerson(station, people, stored, { workPhone, role, ...values }, warn) {
-	if (stored?.status === "terminated") {
+	if (stored && hasLeft(stored)) {
 		throw new Skip("This person is terminated, and an import never rehires. Rehire them in HR.");
 	}
 	if (workPhone && !values.phone && !stored?.phone) values.phone = workPhone;

@@ -3,7 +3,7 @@ import { Refusal } from "../utils/errors.js";
 import { hashOf } from "../utils/secrets.js";
 
 // Per user and minute, far above real use.
-const PER_MINUTE = { writes: 12_000, uploads: 600, events: 12_000 };
+const PER_MINUTE = { writes: 12_000, uploads: 2400, events: 12_000 };
 // A process tells the others of a user's spending this many times on the way to a limit.
 const REPORTS_PER_LIMIT = 60;
 

@@ -109,11 +109,11 @@ describe("limits", () => {
 		const processes = [limits, database.isEmbedded ? limits : createRateLimits(database)];
 		const userId = randomUUID();
 		const answers = [];
-		for (let index = 0; index < 700; index += 1) {
+		for (let index = 0; index < 2600; index += 1) {
 			answers.push(await outcome(processes[index % 2].spend("uploads", userId)));
 		}
-		assert.equal(countOf(answers.slice(0, 600), 200), 600);
-		assert.equal(countOf(answers.slice(630), 429), 70);
+		assert.equal(countOf(answers.slice(0, 2400), 200), 2400);
+		assert.equal(countOf(answers.slice(2520), 429), 80);
 		await limits.spend("uploads", randomUUID());
 		setClock("2027-01-14T23:01:01Z");
 		await limits.spend("uploads", userId);

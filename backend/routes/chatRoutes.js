@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { messageSchema, threadSchema } from "../../rules/schemas/chat.js";
-import { date, id, oneOf } from "../../rules/schemas/fields.js";
-import { messagesIn, openThread, sendMessage } from "../services/chatService.js";
+import { messageSchema, threadFields, threadSchema } from "../../rules/schemas/chat.js";
+import { date, id } from "../../rules/schemas/fields.js";
+import { editThread, messagesIn, openThread, sendMessage } from "../services/chatService.js";
 import { resource } from "./resource.js";
 
 const abilities = { read: "chat.use", write: "chat.use" };
@@ -12,13 +12,12 @@ export const routes = [
 		kind: "threads",
 		abilities,
 		schema: threadSchema,
-		query: z
-			.object({ kind: oneOf(["org", "staff", "rollCall", "direct"]), date: date() })
-			.partial(),
+		editSchema: threadFields.partial(),
+		query: z.object({ kind: threadFields.shape.kind, date: date() }).partial(),
 		// The day threads, which grow without end, come after the channel and the direct ones.
 		list: { by: "kind" },
 		create: openThread,
-		edit: null,
+		edit: editThread,
 	}),
 	...resource({
 		path: "/messages",

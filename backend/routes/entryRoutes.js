@@ -1,3 +1,4 @@
+import { z } from "zod";
 import {
 	codeSchema,
 	newOrganisationSchema,
@@ -36,6 +37,9 @@ const entrance = ({ service, status = 200, accountOf = ({ email }) => email, ...
 	},
 });
 
+// A form points out a blank code. The server gives every bad code the same answer.
+const anyCodeSchema = codeSchema.extend({ code: z.string({ error: "Enter the code" }) });
+
 const ending = { ability: "account.own", report: true };
 
 export const routes = [
@@ -61,13 +65,13 @@ export const routes = [
 	entrance({
 		path: "/auth/redeem-invite",
 		summary: "Open an account with an invite code",
-		body: codeSchema,
+		body: anyCodeSchema,
 		service: redeemInvite,
 	}),
 	entrance({
 		path: "/auth/reset-password",
 		summary: "Set a new password with a reset code",
-		body: codeSchema,
+		body: anyCodeSchema,
 		service: redeemResetCode,
 	}),
 	{

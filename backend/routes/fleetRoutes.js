@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { byId, flag, timestamp } from "../../rules/schemas/fields.js";
 import { vehicleSchema } from "../../rules/schemas/vans.js";
+import { pageOf, pageSchema } from "../controllers/pages.js";
 import { editVan, enrolVan } from "../services/fleetService.js";
 import { DRIVEN, holdersAt } from "../services/holdingService.js";
 import { presentAll } from "../sync/views.js";
@@ -45,10 +46,8 @@ export const routes = [
 		path: "/vehicles/:id/drivers",
 		summary: "See who held a van at a given time",
 		kind: "vanHoldings",
-		query: z.object({ at: timestamp().optional() }),
-		read: async (station, input) => ({
-			items: presentAll(station.actor, "vanHoldings", await holdersAt(station, input)),
-			next: null,
-		}),
+		query: z.object({ at: timestamp().optional(), ...pageSchema.shape }),
+		read: async (station, input) =>
+			pageOf(presentAll(station.actor, "vanHoldings", await holdersAt(station, input)), input),
 	},
 ];

@@ -13,7 +13,8 @@
 import express from "express";
 import { ABILITIES } from "../../rules/abilities.js";
 import { inputOf } from "../controllers/input.js";
-import { answerList, pageSchema } from "../controllers/listController.js";
+import { answerList } from "../controllers/listController.js";
+import { pageSchema } from "../controllers/pages.js";
 import { answerRead } from "../controllers/readController.js";
 import { answerWrite } from "../controllers/writeController.js";
 import { authenticate, bearerOf, requireAbility } from "../middleware/authenticate.js";

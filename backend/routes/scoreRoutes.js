@@ -10,9 +10,10 @@ import {
 	scorecardEditSchema,
 	scorecardSchema,
 } from "../../rules/schemas/scores.js";
+import { pageOf, pageSchema } from "../controllers/pages.js";
 import { editDispute, openDispute } from "../services/disputeService.js";
 import { draftCoaching } from "../services/draftService.js";
-import { sendOutreach } from "../services/outreachService.js";
+import { editOutreach, sendOutreach } from "../services/outreachService.js";
 import { addScorecard, editScorecard, removeScorecard } from "../services/scorecardService.js";
 import { present } from "../sync/views.js";
 import { resource } from "./resource.js";
@@ -46,11 +47,15 @@ export const routes = [
 		path: "/leaderboard",
 		summary: "Read a leaderboard",
 		ability: "leaderboard.read",
-		query: z.object({ by: oneOf(MEASURES).default("score"), span: oneOf(SPANS).default("week") }),
+		query: z.object({
+			by: oneOf(MEASURES).default("score"),
+			span: oneOf(SPANS).default("week"),
+			...pageSchema.shape,
+		}),
 		async read({ actor, db }, choice) {
 			const stored = await db.leaderboards.get(leaderboardId(actor.orgId, choice));
 			const board = present(actor, "leaderboards", stored);
-			return { items: board?.entries ?? [], next: null, weekStart: board?.weekStart ?? null };
+			return { ...pageOf(board?.entries ?? [], choice), weekStart: board?.weekStart ?? null };
 		},
 	},
 	...resource({
@@ -72,7 +77,7 @@ export const routes = [
 		query: ofScorecard.partial(),
 		list: { by: "sentAt", newestFirst: true },
 		create: sendOutreach,
-		edit: null,
+		edit: editOutreach,
 	}),
 	{
 		method: "post",

@@ -5,6 +5,7 @@ import { messageIdOf, threadIdOf } from "../../rules/ids.js";
 import { MESSAGES_AFTER_FOUND } from "../../rules/schemas/chat.js";
 import { searchForm } from "../../rules/search.js";
 import { requireVisible } from "../sync/views.js";
+import { conflict } from "../utils/errors.js";
 import { claimPhoto } from "./mediaService.js";
 
 // The columns that hold a message's words.
@@ -16,11 +17,25 @@ export async function ensureThread({ db, organisation }, thread) {
 	return (await db.threads.get(id)) ?? db.threads.insert({ ...thread, id });
 }
 
+const withActor = ({ actor }, memberIds) => [...new Set([actor.id, ...memberIds])].sort();
+
 export async function openThread(station, { kind, date, memberIds }) {
 	if (kind === "rollCall") return ensureThread(station, { kind, date });
-	const members = [...new Set([station.actor.id, ...memberIds])].sort();
+	const members = withActor(station, memberIds);
 	for (const id of members) await station.db.users.require(id);
 	return ensureThread(station, { kind, memberIds: members });
+}
+
+// A thread is its kind with its date or members, so an edit can only say what is already so.
+export async function editThread(station, { id, ...changes }) {
+	const thread = await requireVisible(station, "threads", id);
+	const edited = { ...thread, ...changes };
+	if (edited.kind === "direct") edited.memberIds = withActor(station, edited.memberIds);
+	if (threadIdOf(station.organisation.id, edited) === id) return thread;
+	throw conflict(
+		"threadFixed",
+		"A thread's kind, date and members cannot change. Open another thread.",
+	);
 }
 
 // The condition for a thread's messages: all of them, or those up to a few past `around`.

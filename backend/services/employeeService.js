@@ -2,6 +2,7 @@ import { conflict } from "../utils/errors.js";
 import { logAccess } from "./accessLogService.js";
 import { changeAccount, requireAnotherOwner } from "./accountService.js";
 import { dayRow } from "./dayRows.js";
+import { hasLeft } from "./employment.js";
 import { cancelInvites, requireGrant, unusedInvites } from "./grantService.js";
 import { clearShift, shiftsNotStarted } from "./scheduleService.js";
 import { liveSessions } from "./sessionService.js";
@@ -57,7 +58,7 @@ async function followWithAccess(station, before, changes) {
 // An edit that waited offline, or a rehire, would put a name back on the history.
 async function requireNotErased({ db }, employee, changes) {
 	const isChanged = Object.entries(changes).some(([name, value]) => value !== employee[name]);
-	if (employee.status !== "terminated" || !isChanged) return;
+	if (!hasLeft(employee) || !isChanged) return;
 	if ((await db.deletionRequests.count({ employeeId: employee.id, status: "done" })) === 0) return;
 	throw conflict("alreadyErased", "That person's data was deleted. Add them as a new person.");
 }
@@ -65,8 +66,7 @@ async function requireNotErased({ db }, employee, changes) {
 export async function editEmployee(station, { id, keepTerminated, ...changes }) {
 	const before = await station.db.employees.require(id);
 	// Set on a write that may have waited offline while someone else terminated the person.
-	const rehires =
-		before.status === "terminated" && (changes.status ?? before.status) !== before.status;
+	const rehires = hasLeft(before) && (changes.status ?? before.status) !== before.status;
 	if (keepTerminated && rehires) {
 		throw conflict(
 			"stale",

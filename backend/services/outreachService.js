@@ -2,6 +2,15 @@ import { randomUUID } from "node:crypto";
 import { conflict, invalid } from "../utils/errors.js";
 import { openThread, sendMessage } from "./chatService.js";
 
+// The log says what the driver was sent, so only the manager's own draft can change.
+export async function editOutreach({ db }, { id, draft, ...sent }) {
+	const outreach = await db.outreach.require(id);
+	if (Object.entries(sent).some(([name, value]) => value !== outreach[name])) {
+		throw conflict("alreadySent", "That message has been sent. Only its draft can be edited.");
+	}
+	return db.outreach.update(outreach, { draft });
+}
+
 export async function sendOutreach(station, values) {
 	const { actor, db } = station;
 	const { id: employeeId, fullName } = await db.employees.require(values.employeeId);

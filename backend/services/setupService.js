@@ -2,7 +2,7 @@
 // someone who sees the server's output has. Each process prints its own, and all of them work.
 import { hashOfCode, newCode } from "../utils/secrets.js";
 
-export const hasOrganisation = async (run) =>
+const hasOrganisation = async (run) =>
 	(await run("SELECT id FROM organisations LIMIT 1", [])).length > 0;
 
 // Gives the code to print, or null once the server has an organisation.

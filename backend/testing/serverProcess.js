@@ -10,7 +10,7 @@ const CLOCK = new URL("../../e2e/support/serverClock.js", import.meta.url).href;
 const SHIFT = { offset: Date.parse(EVENING) - Date.now(), move: 0 };
 
 // It inherits no settings, so a developer's DATABASE_URL cannot point a test at real data.
-export function launch(args, variables, { cli = CLI, cwd } = {}) {
+function launch(args, variables, { cli = CLI, cwd } = {}) {
 	const child = spawn(process.execPath, ["--import", CLOCK, cli, ...args], {
 		cwd,
 		env: { PORT: "0", TEST_CLOCK_SHIFT: JSON.stringify(SHIFT), ...variables },

@@ -23,7 +23,7 @@ const givenPassword = z
 	.min(1, "Enter your password")
 	.max(1000, "That is too long to be a password");
 
-export const newPassword = z
+const newPassword = z
 	.string({ error: "Choose a password" })
 	.min(8, "Use at least 8 characters")
 	.refine(

@@ -6,12 +6,14 @@ export const MESSAGE_LENGTH = 4000;
 // A thread that is opened at a search result shows this many of the replies.
 export const MESSAGES_AFTER_FOUND = 3;
 
-export const threadSchema = z
-	.object({
-		kind: oneOf(["direct", "rollCall"]),
-		memberIds: z.array(id()).max(20, "A direct thread holds at most 20 people").optional(),
-		date: date().optional(),
-	})
+export const threadFields = z.object({
+	kind: oneOf(["org", "staff", "rollCall", "direct"]),
+	memberIds: z.array(id()).max(20, "A direct thread holds at most 20 people").optional(),
+	date: orBlank(date()),
+});
+
+export const threadSchema = threadFields
+	.extend({ kind: oneOf(["direct", "rollCall"]) })
 	.refine(({ kind, memberIds }) => kind !== "direct" || memberIds?.length > 0, {
 		path: ["memberIds"],
 		error: "Choose who to write to",

@@ -31,6 +31,10 @@ export const stops = {
 		path: "/threads",
 		body: { kind: "direct", memberIds: [colleague.user.id] },
 	})),
+	"PATCH /threads/:id": forAll(({ chat }) => ({
+		path: `/threads/${chat.org.id}`,
+		body: { kind: "org" },
+	})),
 	"GET /messages": forAll(({ chat }) => ({ path: `/messages?threadId=${chat.org.id}` })),
 	"GET /messages/:id": forAll(({ chat }) => ({ path: `/messages/${chat.greeting.id}` })),
 	"POST /messages": forAll(async ({ owner, unique }) => {

@@ -92,6 +92,13 @@ export const stops = {
 			},
 		}),
 	},
+	"PATCH /outreach/:id": {
+		allowed: MANAGING,
+		request: ({ scored, marker }) => ({
+			path: `/outreach/${scored.colleague.outreach.id}`,
+			body: { draft: marker("a coaching draft", MANAGING) },
+		}),
+	},
 	"POST /outreach/draft": {
 		allowed: MANAGING,
 		request: () => ({
