@@ -42,6 +42,15 @@ describe("reading a long file", () => {
 		}
 	});
 
+	it("reads accents that lie far apart", async () => {
+		const text = ["fullName,notes", "Zoë Lee,", ...filler, "José Peña,"].join("\n");
+		for (const encoding of ["utf8", "latin1"]) {
+			const { records } = await readFile(people, Buffer.from(text, encoding));
+			const names = [records[0], records.at(-1)].map(({ values }) => values.fullName);
+			assert.deepEqual(names, ["Zoë Lee", "José Peña"]);
+		}
+	});
+
 	it("refuses one with no column names before a thread is started", async () => {
 		const threadless = { ...people, url: null };
 		await assert.rejects(readFile(threadless, noise(1_000_000)), {

@@ -15,6 +15,8 @@ const TOTALS = /^(grand|sub)?(totals?|averages?|sum)$/;
 
 const isWorkbook = (bytes) => bytes.toString("hex", 0, 4) === "504b0304";
 
+// A sheet is { name?, readRows(most, keep) }, which gives keep({ line, cells, width?, badQuotes? })
+// of each row that has anything in it.
 function sheetsOf(bytes) {
 	if (bytes.length === 0) throw badFile("The file is empty.");
 	if (NOT_TABLES.test(bytes.toString("hex", 0, 4))) {
@@ -68,8 +70,11 @@ function requireColumns(header, layout) {
 
 function findHeader(sheets, layout, warnings) {
 	const headers = sheets.flatMap((sheet) => {
-		const rows = sheet.readRows(MOST_TITLE_ROWS + 1);
-		return rows.length > 0 ? fullest(rows.map((row) => ({ ...asHeader(row, layout), sheet }))) : [];
+		const rows = sheet.readRows(MOST_TITLE_ROWS + 1, (row) => ({
+			...asHeader(row, layout),
+			sheet,
+		}));
+		return rows.length > 0 ? fullest(rows) : [];
 	});
 	if (headers.length === 0) throw badFile("The file is empty.");
 	const usable = headers.filter((header) => lacking(header, layout).length === 0);
@@ -91,21 +96,6 @@ export async function requireHeader(bytes, layout) {
 const isRule = ({ cells }) =>
 	cells.every((cell) => cell.length < 200 && /^[\s\-=_`*]*$/.test(cell));
 
-function rowsBelow(header) {
-	const all = header.sheet.readRows(MOST_TITLE_ROWS + 1 + MOST_ROWS + 1);
-	const broken = all.find((row) => row.badQuotes);
-	if (broken) {
-		throw badFile(`Line ${broken.line} has a stray quotation mark, so its end cannot be found.`);
-	}
-	const below = all.filter(({ line }) => line > header.line);
-	const rows = below.filter((row) => !isRule(row));
-	if (rows.length === 0) throw badFile("The file has column names but no rows below them.");
-	if (below.length > MOST_ROWS) {
-		throw badFile(`The file is over the limit of ${MOST_ROWS.toLocaleString("en-US")} rows.`);
-	}
-	return rows;
-}
-
 function whySkipped({ cells }, header) {
 	const first = cells.find((cell) => typeof cell === "number" || /\S/.test(cell));
 	if (TOTALS.test(titleKey(first))) return "A totals row.";
@@ -113,12 +103,41 @@ function whySkipped({ cells }, header) {
 	return isHeader ? "The column names again." : null;
 }
 
+// Only the cells that will be read are kept, in the order of the header's finds, since a file may
+// have millions of others.
+const essenceOf = (row, header) => ({
+	line: row.line,
+	width: row.width,
+	badQuotes: row.badQuotes,
+	filledWidth: row.cells.length,
+	isRule: isRule(row),
+	skip: whySkipped(row, header),
+	cells: header.found.map(({ index }) => row.cells[index]),
+});
+
+function rowsBelow(header) {
+	const all = header.sheet.readRows(MOST_TITLE_ROWS + 1 + MOST_ROWS + 1, (row) =>
+		essenceOf(row, header),
+	);
+	const broken = all.find((row) => row.badQuotes);
+	if (broken) {
+		throw badFile(`Line ${broken.line} has a stray quotation mark, so its end cannot be found.`);
+	}
+	const below = all.filter(({ line }) => line > header.line);
+	const rows = below.filter((row) => !row.isRule);
+	if (rows.length === 0) throw badFile("The file has column names but no rows below them.");
+	if (below.length > MOST_ROWS) {
+		throw badFile(`The file is over the limit of ${MOST_ROWS.toLocaleString("en-US")} rows.`);
+	}
+	return rows;
+}
+
 // Gives { values, cautions, fault? }. A blank cell gives no value at all.
 function readCells({ cells }, columns) {
 	const values = {};
 	const cautions = [];
-	for (const { field, index, title, read } of columns) {
-		const raw = cells[index];
+	for (const [at, { field, title, read }] of columns.entries()) {
+		const raw = cells[at];
 		const about = (text) => `${title} "${String(raw).slice(0, 40).trim()}" ${text}.`;
 		try {
 			if (raw?.length > LONGEST_CELL) throw new BadCell(`is over ${LONGEST_CELL} characters long`);
@@ -138,19 +157,18 @@ export async function readTable(bytes, layout) {
 	const table = { records: [], skipped: [], rejected: [], warnings: [] };
 	const header = findHeader(await sheetsOf(bytes), layout, table.warnings);
 	const rows = rowsBelow(header);
-	const columns = header.found.map(({ readerFor, ...column }) => ({
-		read: readerFor?.(rows.map(({ cells }) => cells[column.index])),
+	const columns = header.found.map(({ readerFor, ...column }, at) => ({
+		read: readerFor?.(rows.map(({ cells }) => cells[at])),
 		...column,
 	}));
 	// Some programs end every row with a separator. On one row alone, it marks a split value.
 	const widest = rows.every(({ width }) => width > header.width) ? header.width + 1 : header.width;
 
 	for (const row of rows) {
-		const { line, width } = row;
+		const { line, width, filledWidth, skip } = row;
 		const sizes = `The row has ${width} cells for ${header.width} columns.`;
-		const skip = whySkipped(row, header);
 		if (skip) table.skipped.push({ line, reason: skip });
-		else if (width > widest || row.cells.length > header.width) {
+		else if (width > widest || filledWidth > header.width) {
 			const reason = `${sizes} Put quotes around a value with a separator in it, such as "1,204".`;
 			table.rejected.push({ line, reason });
 		} else {

@@ -5,14 +5,15 @@ import { MOST_COLUMNS, tooManyColumns } from "./limits.js";
 
 const SEPARATORS = [",", ";", "\t"];
 
-const decode = (bytes) =>
-	collect(
-		new Decoder({
-			defaultEncoding: "windows-1252",
-			minConfidence: 0.5,
-			consumeSize: bytes.length,
-		}).end(bytes),
-	);
+// The library's sample ends this far past the first accent. On all of 5 MB it takes 4 s and 230 MB.
+const SAMPLE_BYTES = 64 * 1024;
+
+function decode(bytes) {
+	const consumeSize = bytes.findIndex((byte) => byte > 127) + SAMPLE_BYTES;
+	const decoder = new Decoder({ defaultEncoding: "windows-1252", minConfidence: 0.5, consumeSize });
+	decoder.write(bytes.subarray(0, consumeSize));
+	return collect(decoder.end(bytes.subarray(consumeSize)));
+}
 
 // In `a, "b, c"` the parser would take the quotes for text, since a space comes first.
 const closeUpQuotes = (text, separator) =>
@@ -24,7 +25,7 @@ function lineBreaksIn(text, from, to) {
 	return count;
 }
 
-function readRows(original, separator, most) {
+function readRows(original, separator, most, keep) {
 	const text = closeUpQuotes(original, separator);
 	const rows = [];
 	let line = 1;
@@ -39,7 +40,9 @@ function readRows(original, separator, most) {
 			if (last >= MOST_COLUMNS) throw tooManyColumns(line);
 			if (last >= 0) {
 				const width = cells.length;
-				rows.push({ line, cells: cells.slice(0, last + 1), width, badQuotes: errors.length > 0 });
+				rows.push(
+					keep({ line, cells: cells.slice(0, last + 1), width, badQuotes: errors.length > 0 }),
+				);
 			}
 			line += lineBreaksIn(text, cursor, meta.cursor);
 			cursor = meta.cursor;
@@ -52,5 +55,7 @@ function readRows(original, separator, most) {
 // One reading for each separator. The column names decide between them, so a title cannot mislead.
 export async function textSheets(bytes) {
 	const text = (await decode(bytes)).replace(/\r\n?/g, "\n");
-	return SEPARATORS.map((separator) => ({ readRows: (most) => readRows(text, separator, most) }));
+	return SEPARATORS.map((separator) => ({
+		readRows: (most, keep) => readRows(text, separator, most, keep),
+	}));
 }

@@ -121,7 +121,7 @@ const columnOf = (address) =>
 		0,
 	);
 
-function readRows(xml, workbook, most) {
+function readRows(xml, workbook, most, keep) {
 	const rows = [];
 	let row = { line: 0 };
 	let column, cell, content;
@@ -145,7 +145,7 @@ function readRows(xml, workbook, most) {
 				if (column > MOST_COLUMNS) throw tooManyColumns(row.line);
 				row.cells[column - 1] = value;
 			}
-			if (name === "row" && row.cells.length > 0) rows.push(row);
+			if (name === "row" && row.cells.length > 0) rows.push(keep(row));
 			return rows.length >= most;
 		},
 	});
@@ -168,6 +168,6 @@ export const workbookSheets = (bytes) =>
 		if (workbook.sheets.size === 0) throw unreadable();
 		return [...workbook.sheets].map(([path, name]) => ({
 			name,
-			readRows: (most) => orUnreadable(() => readRows(parts.get(path), workbook, most)),
+			readRows: (most, keep) => orUnreadable(() => readRows(parts.get(path), workbook, most, keep)),
 		}));
 	});

@@ -39,9 +39,9 @@ async function takeOffTheRoad(station, vehicle) {
 
 export async function enrolVan(station, values) {
 	const vehicle = await station.db.vehicles.insert({
-		...values,
 		sortKey: naturalKey(values.name),
 		createdAt: station.timestamp,
+		...values,
 	});
 	await logStatus(station, null, vehicle);
 	return vehicle;
