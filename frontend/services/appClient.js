@@ -7,9 +7,12 @@ import { vault } from "./device/vault";
 import { onWake } from "./device/wake";
 import { openHttp } from "./http.js";
 import { openSocket } from "./socket.js";
+import { sweepStrayPhotos } from "./strayPhotos.js";
 
-export const createAppClient = () =>
-	createClient({
+export function createAppClient() {
+	// A sweep that fails is tried again at the next start.
+	sweepStrayPhotos({ storage: AsyncStorage, photoShelf }).catch(() => {});
+	return createClient({
 		storage: AsyncStorage,
 		vault,
 		photoShelf,
@@ -19,3 +22,4 @@ export const createAppClient = () =>
 		openHttp,
 		openSocket,
 	});
+}

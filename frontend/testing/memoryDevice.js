@@ -24,6 +24,7 @@ export function memoryDevice(server) {
 		photos,
 		photoShelf: {
 			formPart: async (id) => photos.get(id) ?? null,
+			ids: async () => [...photos.keys()],
 			discard: async (id) => void photos.delete(id),
 		},
 		onWake(listener) {
