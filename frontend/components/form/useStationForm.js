@@ -46,7 +46,7 @@ export function useStationForm({ schema, defaults, onSubmit, guard = true }) {
 		defaultValues: defaults,
 		mode: "onTouched",
 	});
-	const { isDirty, isSubmitting, errors } = form.formState;
+	const { isDirty, isSubmitting, submitCount, errors } = form.formState;
 	const hasUnsaved = guard && isDirty;
 
 	const mayLeave = async () => !hasUnsaved || confirm(DISCARD_QUESTION);
@@ -97,12 +97,18 @@ export function useStationForm({ schema, defaults, onSubmit, guard = true }) {
 		};
 	}
 
+	// Saving moves to a text box that is at fault, but a list or a choice may stay out of sight.
+	const hasFaultyChoice = Object.entries(errors).some(
+		([name, { ref }]) => name !== "root" && !ref?.focus,
+	);
+
 	return {
 		...form,
 		submit,
 		mayLeave,
 		showField,
 		busy: isSubmitting,
+		hasFaultOutOfSight: submitCount > 0 && hasFaultyChoice,
 		error: errors.root?.refusal?.message,
 	};
 }

@@ -19,8 +19,8 @@ const schema = z.object({
 const defaults = { name: "V1", miles: 10, bought: "2027-01-15", driver: null };
 const drivers = Array.from({ length: 150 }, (_, value) => ({ value, label: `Driver ${value}` }));
 
-function VanForm({ onSubmit = () => {}, onClose = () => {} }) {
-	const form = useStationForm({ schema, defaults, onSubmit });
+function VanForm({ onSubmit = () => {}, onClose = () => {}, ...given }) {
+	const form = useStationForm({ schema, defaults, onSubmit, ...given });
 	return (
 		<FormSheet form={form} title="Van" onClose={onClose}>
 			<TextField form={form} name="name" label="Name" />
@@ -51,7 +51,19 @@ test("faults show beside their fields and nothing is sent", async () => {
 	await press("Save");
 	expect(screen.getByText("Required")).toBeTruthy();
 	expect(screen.getByText("Enter a number")).toBeTruthy();
+	expect(screen.queryByText(/Not saved yet/)).toBeNull();
 	expect(onSubmit).not.toHaveBeenCalled();
+});
+
+test("a fault in a field that cannot take focus is also announced beside Save", async () => {
+	const reminder = /Not saved yet/;
+	await show({ schema: schema.extend({ driver: z.number() }) });
+	expect(screen.queryByText(reminder)).toBeNull();
+	await press("Save");
+	expect(screen.getByText(reminder)).toBeTruthy();
+	await press("Driver: Choose");
+	await press("Driver 0");
+	expect(screen.queryByText(reminder)).toBeNull();
 });
 
 test("a double press sends once, with only what changed", async () => {
