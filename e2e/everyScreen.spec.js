@@ -1,9 +1,7 @@
-// Opens every screen of the demo station as each role. SCREENSHOT_DIR keeps a picture of each.
+// Opens every screen of a full station and of a new one. SCREENSHOT_DIR keeps a picture of each.
 import { DEMO_PASSWORD } from "../backend/demo/index.js";
-import { callerOf } from "../backend/testing/stationBuilder.js";
+import { callerOf, personOf } from "../backend/testing/stationBuilder.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-
-test.use({ serverCommand: "demo" });
 
 // ":kind" stands for the id of a record of that kind.
 const EVERYONE = `roll-call chat chat/:threads guides guides/:guides settings settings/password
@@ -17,43 +15,62 @@ const MANAGERS = `schedule schedule/shift-types people people/:employees invite-
 
 const SCREENS = {
 	owner: `${STAFF} ${MANAGERS} settings/station deletion-requests ${EVERYONE}`,
+	manager: `${STAFF} ${MANAGERS} ${EVERYONE}`,
 	dispatcher: `${STAFF} ${EVERYONE}`,
 	driver: `home my-schedule my-scorecard leaderboard chat-search ${EVERYONE}`,
 };
 
-const VISITS = [
-	{ role: "owner", width: 360, colorScheme: "dark" },
-	{ role: "owner", width: 1440, colorScheme: "light" },
-	{ role: "dispatcher", width: 768, colorScheme: "dark" },
-	{ role: "driver", width: 360, colorScheme: "light" },
-];
+async function walk(openDevice, session, screens, { role, width, colorScheme }) {
+	test.setTimeout(600_000);
+	const { records } = await session.must("get", "/sync");
+	records.threads = records.threads.filter(({ kind }) => kind === "org");
+	const page = await openDevice({ as: session, width, colorScheme, path: null });
 
-for (const { role, width, colorScheme } of VISITS) {
-	test(`every screen of the ${role} fits and passes axe at ${width}, ${colorScheme}`, async ({
-		server,
-		openDevice,
-	}) => {
-		test.setTimeout(600_000);
-		const signIn = { email: `${role}@example.com`, password: DEMO_PASSWORD };
-		const session = await callerOf(server.url).must("post", "/auth/login", signIn);
-		const { records } = await callerOf(server.url, session.token).must("get", "/sync");
-		records.threads = records.threads.filter(({ kind }) => kind === "org");
-		const page = await openDevice({ as: session, width, colorScheme });
-
-		for (const screen of SCREENS[role].split(/\s+/)) {
-			await test.step(screen, async () => {
-				const path = `/app/${screen.replace(/:(\w+)/, (_name, kind) => records[kind][0].id)}`;
-				await page.goto(path);
-				await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
-				await expect(page.getByRole("progressbar")).toHaveCount(0);
-				expect.soft(new URL(page.url()).pathname).toBe(path);
-				expect.soft(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
-				if (process.env.SCREENSHOT_DIR) {
-					const name = `${role}-${width}-${screen.replace(/\W+/g, "_")}.png`;
-					await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${name}` });
-				}
-				await expectAccessible(page);
-			});
-		}
-	});
+	for (const screen of screens) {
+		await test.step(screen, async () => {
+			const path = `/app/${screen.replace(/:(\w+)/, (_name, kind) => records[kind][0].id)}`;
+			await page.goto(path);
+			await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
+			await expect(page.getByRole("progressbar")).toHaveCount(0);
+			expect.soft(new URL(page.url()).pathname).toBe(path);
+			expect.soft(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
+			if (process.env.SCREENSHOT_DIR) {
+				const name = `${role}-${width}-${screen.replace(/\W+/g, "_")}.png`;
+				await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${name}` });
+			}
+			await expectAccessible(page);
+		});
+	}
 }
+
+const screensOf = (role) => SCREENS[role].split(/\s+/);
+
+test.describe("a full station", () => {
+	test.use({ serverCommand: "demo" });
+
+	for (const visit of [
+		{ role: "owner", width: 360, colorScheme: "dark" },
+		{ role: "owner", width: 1440, colorScheme: "light" },
+		{ role: "dispatcher", width: 768, colorScheme: "dark" },
+		{ role: "driver", width: 360, colorScheme: "light" },
+	]) {
+		const { role, width, colorScheme } = visit;
+		test(`every screen of the ${role} fits and passes axe at ${width}, ${colorScheme}`, async ({
+			server,
+			openDevice,
+		}) => {
+			const signIn = { email: `${role}@example.com`, password: DEMO_PASSWORD };
+			const session = await callerOf(server.url).must("post", "/auth/login", signIn);
+			await walk(openDevice, personOf(server.url, session), screensOf(role), visit);
+		});
+	}
+});
+
+test("every screen of a new station's manager fits and passes axe", async ({
+	station,
+	openDevice,
+}) => {
+	const visit = { role: "manager", width: 768, colorScheme: "light" };
+	const needNoRecord = screensOf(visit.role).filter((screen) => !screen.includes(":"));
+	await walk(openDevice, await station.addPerson(visit.role), needNoRecord, visit);
+});
