@@ -158,3 +158,17 @@ test("Settings changes the password and the station, ends devices and warns of u
 	await expect.poll(async () => (await owner.get("/organisation")).status).toBe(401);
 	expect(await storedText(page)).not.toContain("Renamed");
 });
+
+test("a whole roster's slips scroll within their sheet", async ({ station, openDevice }) => {
+	for (let number = 10; number < 35; number += 1) {
+		await station.addEmployee(`Driver ${number}`, { email: `driver${number}@example.com` });
+	}
+	const desk = await openDevice({ as: station.owner, path: "/app/invite-staff" });
+	await button(desk, "Invite 25 people").click();
+	const shares = desk.getByRole("button", { name: /^Share with/ });
+	await shares.first().hover();
+	await expect(async () => {
+		await desk.mouse.wheel(0, 2000);
+		await expect(shares.nth(24)).toBeInViewport({ timeout: 500 });
+	}).toPass({ timeout: 10_000 });
+});

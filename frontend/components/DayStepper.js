@@ -38,7 +38,13 @@ export function DayStepper({ value, onChange, today, unit = "day", text, min, ma
 				style={styles.day}
 			>
 				<Icon name="calendar-outline" size={16} tone="blue" />
-				<Txt variant="strong" center aria-live="polite" style={styles.text}>
+				<Txt
+					variant="strong"
+					center
+					aria-live="polite"
+					maxFontSizeMultiplier={1.3}
+					style={styles.text}
+				>
 					{text ?? dayLabel(value, today)}
 				</Txt>
 			</MomentPicker>

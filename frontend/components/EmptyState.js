@@ -26,7 +26,8 @@ const useStyles = themedStyles((colors) => ({
 	box: {
 		alignItems: "center",
 		gap: space.xs,
-		padding: space.xxl,
+		paddingHorizontal: space.lg,
+		paddingVertical: space.xxl,
 		borderRadius: radius.card,
 		borderWidth: 1,
 		borderStyle: "dashed",

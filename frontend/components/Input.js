@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
-import { radius, space, themedStyles, usePalette } from "../theme/index.js";
+import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../theme/index.js";
 import { Icon } from "./Icon.js";
 
 export function Input({
@@ -69,6 +69,7 @@ export const useFieldStyles = themedStyles((colors) => ({
 	input: {
 		flex: 1,
 		minWidth: 0,
+		minHeight: TOUCH_TARGET,
 		paddingVertical: space.md,
 		paddingRight: space.sm,
 		fontSize: 16,
@@ -76,5 +77,5 @@ export const useFieldStyles = themedStyles((colors) => ({
 		outlineStyle: "solid",
 		outlineWidth: 0,
 	},
-	multiline: { minHeight: 112, textAlignVertical: "top" },
+	multiline: { minHeight: 112, lineHeight: 22, textAlignVertical: "top" },
 }));

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { space, themedStyles, useRoomFor } from "../theme/index.js";
 import { Avatar } from "./Avatar.js";
 import { Icon } from "./Icon.js";
@@ -26,6 +26,9 @@ export function ListRow({
 	const styles = useStyles();
 	const bodyRoom = useRoomFor(150);
 	const wordsRoom = useRoomFor(100);
+	const { fontScale } = useWindowDimensions();
+	// Words are cut only where a press leads to the whole of them.
+	const lines = onPress ? Math.round(2 * fontScale) : undefined;
 	const Body = onPress ? Touchable : View;
 	return (
 		<View style={[styles.row, highlighted && styles.highlighted]}>
@@ -39,11 +42,11 @@ export function ListRow({
 				{icon && <IconTile icon={icon} tone={tone} />}
 				<View style={styles.middle}>
 					<View style={wordsRoom}>
-						<Txt variant="strong" numberOfLines={2}>
+						<Txt variant="strong" numberOfLines={lines}>
 							{title}
 						</Txt>
 						{Boolean(caption) && (
-							<Txt variant="caption" numberOfLines={2}>
+							<Txt variant="caption" numberOfLines={lines}>
 								{caption}
 							</Txt>
 						)}

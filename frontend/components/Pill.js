@@ -34,6 +34,7 @@ const useStyles = themedStyles((colors) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 6,
+		maxWidth: "100%",
 		minHeight: TOUCH_TARGET,
 		paddingHorizontal: space.lg,
 		borderRadius: radius.pill,
@@ -44,5 +45,5 @@ const useStyles = themedStyles((colors) => ({
 	outlined: { borderColor: colors.outline },
 	selected: { backgroundColor: colors.fill, borderColor: colors.fill },
 	hover: { borderColor: colors.outline, backgroundColor: colors.inset },
-	word: { fontWeight: "700" },
+	word: { flexShrink: 1, fontWeight: "700" },
 }));

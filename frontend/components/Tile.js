@@ -1,18 +1,26 @@
-import { StyleSheet, View } from "react-native";
-import { space, useIsRoomy } from "../theme/index.js";
+import { View } from "react-native";
+import { space, themedStyles, useIsRoomy } from "../theme/index.js";
+import { Icon } from "./Icon.js";
 import { IconTile } from "./IconTile.js";
+import { Row } from "./Layout.js";
 import { Panel } from "./Panel.js";
 import { Txt } from "./Txt.js";
 
+// One that opens nothing lies flat on the page, and has no arrow.
 export function Tile({ icon, tone, figure, caption, hint, onPress }) {
+	const styles = useStyles();
+	const share = useIsRoomy() ? styles.quarter : styles.half;
 	return (
-		<Panel onPress={onPress} style={useIsRoomy() ? styles.quarter : styles.half}>
-			<IconTile icon={icon} tone={tone} />
+		<Panel onPress={onPress} style={[share, !onPress && styles.flat]}>
+			<Row spread>
+				<IconTile icon={icon} tone={tone} />
+				{onPress && <Icon name="chevron-forward" size={16} />}
+			</Row>
 			<View>
 				<Txt variant="figure">{figure}</Txt>
 				<Txt variant="caption">{caption}</Txt>
 				{Boolean(hint) && (
-					<Txt variant="small" tone="blue" style={styles.hint}>
+					<Txt variant="small" tone={onPress ? "blue" : "quiet"} style={styles.hint}>
 						{hint}
 					</Txt>
 				)}
@@ -22,12 +30,13 @@ export function Tile({ icon, tone, figure, caption, hint, onPress }) {
 }
 
 export function TileGrid({ children }) {
-	return <View style={styles.grid}>{children}</View>;
+	return <View style={useStyles().grid}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
 	grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
 	half: { flexGrow: 1, flexBasis: "40%" },
 	quarter: { flexGrow: 1, flexBasis: "20%" },
+	flat: { backgroundColor: colors.inset, boxShadow: "none" },
 	hint: { marginTop: space.xs },
-});
+}));

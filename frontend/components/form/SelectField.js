@@ -43,7 +43,7 @@ export function SelectField({
 				style={[field.box, styles.box, Boolean(error) && field.invalid]}
 			>
 				{icon && <Icon name={icon} size={18} />}
-				<Txt tone={chosen ? "text" : "quiet"} numberOfLines={1} style={styles.value}>
+				<Txt tone={chosen ? "text" : "quiet"} style={styles.value}>
 					{shown}
 				</Txt>
 				<Icon name="chevron-down" size={16} />
@@ -64,5 +64,5 @@ export function SelectField({
 
 const styles = StyleSheet.create({
 	box: { paddingRight: space.md },
-	value: { flex: 1, fontSize: 16 },
+	value: { flex: 1, paddingVertical: space.sm, fontSize: 16 },
 });

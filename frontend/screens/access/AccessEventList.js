@@ -1,5 +1,6 @@
 import { compareText } from "../../../rules/naturalOrder.js";
 import { ListRow } from "../../components/ListRow.js";
+import { pagingProps } from "../../components/pagingProps.js";
 import { RecordList } from "../../components/RecordList.js";
 import { useStationTime } from "../../components/useStationTime.js";
 import { useConnection, useRecords, useTable } from "../../store/hooks.js";
@@ -34,11 +35,7 @@ export function AccessEventList({ employeeId, show, header }) {
 			data={events.sort(newestFirst)}
 			renderRow={renderRow}
 			header={header}
-			loading={older.loading}
-			error={older.error}
-			onRetry={older.retry}
-			onLoadOlder={older.hasMore ? older.loadMore : undefined}
-			loadingOlder={older.loading}
+			{...pagingProps(older)}
 			empty={{
 				icon: "time-outline",
 				title: live ? "Nothing logged yet" : "Nothing on this device",

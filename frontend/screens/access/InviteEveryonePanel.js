@@ -9,7 +9,6 @@ import { Txt } from "../../components/Txt.js";
 import { useViewer } from "../../store/hooks.js";
 import { useOnlineAction } from "../../store/useOnlineAction.js";
 import { plural } from "../../utils/words.js";
-import { SlipsSheet } from "./SlipsSheet.js";
 
 function summaryOf(waiting, unreachable) {
 	const people = (count) => plural(count, "person has", "people have");
@@ -19,11 +18,10 @@ function summaryOf(waiting, unreachable) {
 	return unreachable ? `${ready} ${people(unreachable)} no email yet.` : ready;
 }
 
-export function InviteEveryonePanel({ roster, onImport }) {
+export function InviteEveryonePanel({ roster, onIssued, onImport }) {
 	const { role } = useViewer();
 	const { send, busy, error } = useOnlineAction();
 	const [reissue, setReissue] = useState(false);
-	const [report, setReport] = useState(null);
 	const waiting = awaitingInvite(roster, role).length;
 	const holding = awaitingInvite(roster, role, { reissue: true }).length - waiting;
 	const total = waiting + (reissue ? holding : 0);
@@ -32,7 +30,7 @@ export function InviteEveryonePanel({ roster, onImport }) {
 	);
 
 	async function invite() {
-		setReport(await send({ method: "post", path: "/invites/bulk", body: { reissue } }));
+		onIssued(await send({ method: "post", path: "/invites/bulk", body: { reissue } }));
 		setReissue(false);
 	}
 
@@ -66,7 +64,6 @@ export function InviteEveryonePanel({ roster, onImport }) {
 					/>
 				)}
 			</Panel>
-			{report && <SlipsSheet {...report} onClose={() => setReport(null)} />}
 		</Section>
 	);
 }

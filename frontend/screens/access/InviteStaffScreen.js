@@ -1,8 +1,9 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { INVITE_DAYS, mayManage } from "../../../rules/access.js";
 import { Button } from "../../components/Button.js";
-import { IconButton } from "../../components/IconButton.js";
 import { InnerPage } from "../../components/InnerPage.js";
+import { Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { RecordList } from "../../components/RecordList.js";
@@ -10,9 +11,11 @@ import { Section } from "../../components/Section.js";
 import { Txt } from "../../components/Txt.js";
 import { useStationTime } from "../../components/useStationTime.js";
 import { useViewer } from "../../store/hooks.js";
+import { space, useIsRoomy } from "../../theme/index.js";
 import { roleLabels } from "../../utils/words.js";
 import { InviteEveryonePanel } from "./InviteEveryonePanel.js";
 import { InviteForm } from "./InviteForm.js";
+import { SlipsSheet } from "./SlipsSheet.js";
 import { useAccessActions } from "./useAccessActions.js";
 import { useAccessRoster } from "./useAccessRoster.js";
 
@@ -21,12 +24,14 @@ function PendingInvite({ person, act }) {
 	const stationTime = useStationTime();
 	const { employee, invite, state } = person;
 	const isExpired = state === "expired";
-	const actions = (
-		<>
-			<IconButton
-				icon="refresh"
-				variant="quiet"
-				label={`New code for ${employee.fullName}`}
+	const isRoomy = useIsRoomy();
+	const actions = mayManage(role, person) && (
+		<Row wrap style={!isRoomy && styles.below}>
+			<Button
+				small
+				variant="outlined"
+				label="New code"
+				aria-label={`New code for ${employee.fullName}`}
 				onPress={() => act("newCode", person)}
 			/>
 			<Button
@@ -36,17 +41,14 @@ function PendingInvite({ person, act }) {
 				aria-label={`Revoke ${employee.fullName}'s invite`}
 				onPress={() => act("revoke", person)}
 			/>
-		</>
+		</Row>
 	);
 	return (
-		<ListRow
-			title={employee.fullName}
-			caption={invite.email}
-			actions={mayManage(role, person) && actions}
-		>
+		<ListRow title={employee.fullName} caption={invite.email} actions={isRoomy && actions}>
 			<Txt variant="caption" tone={isExpired ? "amber" : "quiet"}>
 				{roleLabels[invite.role]} · {stationTime(invite.expiresAt, isExpired ? "Expired" : "Until")}
 			</Txt>
+			{!isRoomy && actions}
 		</ListRow>
 	);
 }
@@ -56,6 +58,7 @@ export function InviteStaffScreen({ navigation, route }) {
 	const { act, showInvite, codeSheet } = useAccessActions();
 	// The form starts afresh after each invite, keeping the role.
 	const [latest, setLatest] = useState(null);
+	const [report, setReport] = useState(null);
 	const pending = roster.filter(({ state }) => state === "invited" || state === "expired");
 	const isWelcome = Boolean(route.params?.welcome);
 
@@ -80,6 +83,7 @@ export function InviteStaffScreen({ navigation, route }) {
 			</Section>
 			<InviteEveryonePanel
 				roster={roster}
+				onIssued={setReport}
 				onImport={() => navigation.navigate("Import", { kind: "employees" })}
 			/>
 			<Section title={`Pending invites (${pending.length})`} plain />
@@ -110,6 +114,10 @@ export function InviteStaffScreen({ navigation, route }) {
 				}}
 			/>
 			{codeSheet}
+			{/* Outside the list, since a list that is rendered inside another does not scroll. */}
+			{report && <SlipsSheet {...report} onClose={() => setReport(null)} />}
 		</InnerPage>
 	);
 }
+
+const styles = StyleSheet.create({ below: { marginTop: space.sm } });

@@ -1,19 +1,17 @@
 import { useCallback, useState } from "react";
-import { StyleSheet } from "react-native";
 import { ROLES } from "../../../rules/abilities.js";
+import { ActionButton } from "../../components/ActionButton.js";
 import { Button } from "../../components/Button.js";
+import { ColumnRow } from "../../components/ColumnRow.js";
 import { FilterPills } from "../../components/FilterPills.js";
-import { IconButton } from "../../components/IconButton.js";
 import { Row } from "../../components/Layout.js";
-import { ListRow } from "../../components/ListRow.js";
 import { OptionSheet } from "../../components/OptionSheet.js";
 import { RecordList } from "../../components/RecordList.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { TopPage } from "../../components/TopPage.js";
-import { Txt } from "../../components/Txt.js";
 import { useStationTime } from "../../components/useStationTime.js";
-import { useIsWide } from "../../theme/index.js";
+import { useRoomFor } from "../../theme/index.js";
 import { matchesQuery, plural, roleLabels } from "../../utils/words.js";
 import { STATE_CHIPS } from "./accessWords.js";
 import { useAccessRoster } from "./useAccessRoster.js";
@@ -32,28 +30,28 @@ const isIn = (state, person) =>
 function PersonRow({ person, seen, onPress }) {
 	const { fullName, role } = person.employee;
 	const chip = <StatusChip {...STATE_CHIPS[person.state]} />;
-	const shared = { avatar: fullName, title: fullName, onPress };
-	if (!useIsWide()) {
-		const caption = [roleLabels[role], seen].filter(Boolean).join(" · ");
-		return <ListRow {...shared} caption={caption} trailing={chip} />;
-	}
-	const columns = (
-		<>
-			<Txt style={styles.column}>{roleLabels[role]}</Txt>
-			<Txt variant="caption" style={styles.column}>
-				{seen}
-			</Txt>
-			<Row style={styles.chip}>{chip}</Row>
-		</>
+	return (
+		<ColumnRow
+			avatar={fullName}
+			title={fullName}
+			caption={emailOf(person)}
+			columns={[roleLabels[role], seen]}
+			trailing={chip}
+			// On a phone only the exceptions carry a chip, which leaves room for the names.
+			narrow={{
+				caption: [roleLabels[role], seen].filter(Boolean).join(" · "),
+				trailing: person.state !== "active" && chip,
+			}}
+			onPress={onPress}
+		/>
 	);
-	return <ListRow {...shared} chevron caption={emailOf(person)} trailing={columns} />;
 }
 
 export function PeopleScreen({ navigation }) {
 	const roster = useAccessRoster();
 	const lastSeen = useLastSeen();
 	const stationTime = useStationTime();
-	const isWide = useIsWide();
+	const searchRoom = useRoomFor(140);
 	const [query, setQuery] = useState("");
 	const [state, setState] = useState("current");
 	const [role, setRole] = useState(null);
@@ -86,8 +84,6 @@ export function PeopleScreen({ navigation }) {
 		[lastSeen, stationTime, navigation],
 	);
 
-	const log = { icon: "time-outline", label: "Access log" };
-	const LogButton = isWide ? Button : IconButton;
 	const withAccess = roster.filter((person) => person.state === "active").length;
 	return (
 		<TopPage
@@ -95,7 +91,11 @@ export function PeopleScreen({ navigation }) {
 			caption={`${plural(withAccess, "person", "people")} with access`}
 			scroll={false}
 			action={
-				<LogButton {...log} variant="outlined" onPress={() => navigation.navigate("AccessLog")} />
+				<ActionButton
+					icon="time-outline"
+					label="Access log"
+					onPress={() => navigation.navigate("AccessLog")}
+				/>
 			}
 		>
 			<RecordList
@@ -103,12 +103,12 @@ export function PeopleScreen({ navigation }) {
 				renderRow={renderRow}
 				header={
 					<>
-						<Row>
+						<Row wrap>
 							<SearchBox
 								label="Name or email"
 								value={query}
 								onChange={setQuery}
-								style={styles.search}
+								style={searchRoom}
 							/>
 							<Button
 								small
@@ -139,9 +139,3 @@ export function PeopleScreen({ navigation }) {
 		</TopPage>
 	);
 }
-
-const styles = StyleSheet.create({
-	search: { flex: 1 },
-	column: { width: "19%" },
-	chip: { width: 112 },
-});

@@ -1,12 +1,11 @@
 import { mayManage } from "../../../rules/access.js";
+import { AbsentPage } from "../../components/AbsentPage.js";
 import { Button } from "../../components/Button.js";
-import { EmptyState } from "../../components/EmptyState.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Notice } from "../../components/Notice.js";
-import { Placeholder } from "../../components/Placeholder.js";
 import { Section } from "../../components/Section.js";
 import { useStationTime } from "../../components/useStationTime.js";
-import { useConnection, useViewer } from "../../store/hooks.js";
+import { useViewer } from "../../store/hooks.js";
 import { roleLabels } from "../../utils/words.js";
 import { AccessEventList } from "./AccessEventList.js";
 import { STATE_CHIPS } from "./accessWords.js";
@@ -37,12 +36,8 @@ export function PersonAccessScreen({ navigation, route }) {
 	const { id } = route.params;
 	const person = useAccessRoster().find((each) => each.id === id);
 	const viewer = useViewer();
-	const { loaded } = useConnection();
 
-	if (!person) {
-		const missing = { icon: "person-outline", title: "No such person", text: "Check the link." };
-		return <InnerPage>{loaded ? <EmptyState {...missing} /> : <Placeholder />}</InnerPage>;
-	}
+	if (!person) return <AbsentPage noun="person" />;
 
 	const header = (
 		<>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { RESET_CODE_HOURS } from "../../../rules/access.js";
 import { ListRow } from "../../components/ListRow.js";
+import { Notice } from "../../components/Notice.js";
 import { OptionSheet } from "../../components/OptionSheet.js";
 import { Section } from "../../components/Section.js";
 import { useViewer } from "../../store/hooks.js";
@@ -8,6 +9,7 @@ import { roleOptions } from "./accessWords.js";
 import { InviteForm } from "./InviteForm.js";
 import { LeavingSheet } from "./LeavingSheet.js";
 import { useAccessActions } from "./useAccessActions.js";
+import { useIsLastOwner } from "./useIsLastOwner.js";
 
 // Each is [title, caption, icon, tone].
 const ROWS = {
@@ -30,6 +32,7 @@ const ROWS = {
 const OFFERED = {
 	active: ["changeRole", "resetCode", "signOut", "disable", "terminate"],
 	disabled: ["restore", "changeRole", "terminate"],
+	lastOwner: ["resetCode", "signOut"],
 	invited: ["newCode", "revoke", "terminate"],
 	expired: ["newCode", "revoke", "terminate"],
 	noAccount: ["changeRole", "terminate"],
@@ -41,6 +44,7 @@ export function PersonActions({ person }) {
 	const { act, busy, showInvite, codeSheet } = useAccessActions();
 	const [sheet, setSheet] = useState(null);
 	const { employee, state } = person;
+	const isLastOwner = useIsLastOwner(employee.id);
 	const close = () => setSheet(null);
 
 	function renderAction(name) {
@@ -70,7 +74,12 @@ export function PersonActions({ person }) {
 					<InviteForm key={employee.version} employee={employee} onIssued={showInvite} />
 				</Section>
 			)}
-			<Section title="Access">{OFFERED[state].map(renderAction)}</Section>
+			<Section title="Access">
+				{OFFERED[isLastOwner ? "lastOwner" : state].map(renderAction)}
+			</Section>
+			{isLastOwner && (
+				<Notice text="The only owner keeps that role and their access. Make someone else an owner first." />
+			)}
 			{sheet === "changeRole" && (
 				<OptionSheet
 					title="Role"

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderScreen, settle } from "../../testing/renderScreen.js";
 import { stationClient } from "../../testing/stationClient.js";
 import { slipsCsv, slipSheet } from "./slips.js";
@@ -53,7 +53,6 @@ async function press(name) {
 test("People shows each person's state, and filters by it", async () => {
 	await open("People");
 	const states = {
-		Ana: "Active",
 		Ben: "Disabled",
 		Cal: "Invited",
 		Dee: "Expired",
@@ -64,6 +63,8 @@ test("People shows each person's state, and filters by it", async () => {
 			new RegExp(state),
 		);
 	}
+	// On a phone only the exceptions carry a chip.
+	expect(screen.getByRole("button", { name: "Ana" })).not.toHaveTextContent(/Active/);
 	expect(screen.queryByText("Fay")).toBeNull();
 	fireEvent.press(screen.getByRole("radio", { name: /Terminated/ }));
 	expect(screen.getByText("Fay")).toBeTruthy();
@@ -111,4 +112,16 @@ test("a name stays text on a slip and in a spreadsheet", () => {
 	};
 	expect(slipSheet([slip])).toContain("=&lt;b&gt;Ana");
 	expect(slipsCsv([slip])).toContain(`"'=<b>Ana</b>"`);
+});
+
+test.each([
+	["PersonAccess", /Change role|Disable access|Terminate/],
+	["Employee", /Terminate/],
+])("%s offers the only owner nothing that would end their access", async (name, offers) => {
+	const client = await stationClient();
+	await renderScreen(name, { client, params: { id: client.viewer.employeeId } });
+	expect(screen.queryByRole("button", { name: offers })).toBeNull();
+
+	await act(async () => client.push("users", [account("Gus", { role: "owner" })]));
+	expect(await screen.findByRole("button", { name: /Terminate/ })).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ export const screens = [
 		title: "Team access",
 		ability,
 		load: () => import("./PeopleScreen.js"),
-		menu: { label: "Team access", icon: "key", group: "People", order: 82 },
+		menu: { label: "Team access", icon: "id-card", group: "People", order: 82 },
 	},
 	{
 		name: "PersonAccess",

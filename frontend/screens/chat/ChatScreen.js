@@ -72,7 +72,7 @@ export function ChatScreen({ route, navigation }) {
 
 const useStyles = themedStyles((colors) => ({
 	panes: { flex: 1, flexDirection: "row" },
-	list: { width: "38%", maxWidth: 400 },
+	list: { width: "38%", minWidth: 300, maxWidth: 400 },
 	thread: { flex: 1, marginTop: space.sm, marginRight: space.lg, marginBottom: space.lg },
 	title: { padding: space.lg, borderBottomWidth: 1, borderColor: colors.hairline },
 }));

@@ -6,7 +6,7 @@ import { useFieldStyles } from "../../components/Input.js";
 import { Column, Row } from "../../components/Layout.js";
 import { StationPhoto } from "../../components/photos/StationPhoto.js";
 import { Txt } from "../../components/Txt.js";
-import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../../theme/index.js";
+import { radius, space, themedStyles, usePalette } from "../../theme/index.js";
 import { isWeb } from "../../utils/platform.js";
 import { plural } from "../../utils/words.js";
 import { useAttachment } from "./useAttachment.js";
@@ -105,7 +105,7 @@ const useStyles = themedStyles((colors) => ({
 	},
 	photo: { width: 72, height: 72, borderRadius: radius.tile, backgroundColor: colors.inset },
 	controls: { alignItems: "flex-end" },
-	box: { flex: 1, minHeight: TOUCH_TARGET },
+	box: { flex: 1, minHeight: 0 },
 	// A phone's text box grows with its text by itself; a browser's must be told to.
-	input: { maxHeight: 132, paddingVertical: 11, ...(isWeb && { fieldSizing: "content" }) },
+	input: { maxHeight: 132, ...(isWeb && { fieldSizing: "content" }) },
 }));

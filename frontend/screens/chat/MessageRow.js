@@ -4,7 +4,7 @@ import { Avatar } from "../../components/Avatar.js";
 import { Icon } from "../../components/Icon.js";
 import { Column, Row } from "../../components/Layout.js";
 import { Txt } from "../../components/Txt.js";
-import { radius, space, themedStyles } from "../../theme/index.js";
+import { radius, space, themedStyles, useRoomFor } from "../../theme/index.js";
 import { DeliveryState } from "./DeliveryState.js";
 import { MessagePhoto } from "./MessagePhoto.js";
 import { gistOf, isSent } from "./timeline.js";
@@ -14,9 +14,9 @@ const AVATAR = 30;
 function StationNotice({ message, time }) {
 	const styles = useStyles();
 	return (
-		<Row style={styles.notice}>
+		<Row wrap style={styles.notice}>
 			<Icon name="information-circle-outline" size={18} />
-			<Txt selectable variant="caption" tone="text" style={styles.noticeWords}>
+			<Txt selectable variant="caption" tone="text" style={useRoomFor(120)}>
 				{message.text}
 			</Txt>
 			<Txt variant="caption">{time}</Txt>
@@ -47,7 +47,7 @@ function OwnMessage({ message, sender, time }) {
 	return (
 		<Column gap="xxs" style={styles.own}>
 			<Bubble isOwn message={message} sender={sender} />
-			<Row gap="xs" style={styles.state}>
+			<Row gap="xs" style={styles.line}>
 				{isSent(message) && <Txt variant="caption">{time}</Txt>}
 				<DeliveryState message={message} />
 			</Row>
@@ -62,8 +62,10 @@ function OtherMessage({ message, sender, time, opensRun }) {
 			<View style={styles.gutter}>{opensRun && <Avatar name={sender} size={AVATAR} />}</View>
 			<Column grow gap="xxs" style={styles.otherWords}>
 				{opensRun && (
-					<Row gap="xs" wrap>
-						<Txt variant="small">{sender}</Txt>
+					<Row style={styles.line}>
+						<Txt variant="small" numberOfLines={1} style={styles.sender}>
+							{sender}
+						</Txt>
 						<Txt variant="caption">{time}</Txt>
 					</Row>
 				)}
@@ -103,7 +105,8 @@ const useStyles = themedStyles((colors) => ({
 		boxShadow: `inset 3px 0 0 ${colors.tones.amber.ink}`,
 	},
 	own: { alignItems: "flex-end", paddingLeft: "15%" },
-	state: { maxWidth: "100%" },
+	line: { maxWidth: "100%" },
+	sender: { flexShrink: 1 },
 	other: { alignItems: "flex-start", paddingRight: "8%" },
 	otherWords: { alignItems: "flex-start" },
 	gutter: { width: AVATAR },
@@ -126,5 +129,4 @@ const useStyles = themedStyles((colors) => ({
 		borderRadius: radius.tile,
 		backgroundColor: colors.tones.neutral.tint,
 	},
-	noticeWords: { flex: 1 },
 }));

@@ -1,10 +1,9 @@
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
 import { dateIn } from "../../../rules/dates.js";
 import { CountBadge } from "../../components/CountBadge.js";
-import { Column } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
+import { RowEnd } from "../../components/RowEnd.js";
 import { Txt } from "../../components/Txt.js";
 import {
 	useClient,
@@ -57,10 +56,10 @@ export function ThreadList({ currentId, onOpen }) {
 				label={[look.title, count && `${count} unread`, preview].filter(Boolean).join(", ")}
 				highlighted={thread.id === currentId}
 				trailing={
-					<Column gap="xxs" style={styles.trailing}>
+					<RowEnd>
 						{thread.last && <Txt variant="caption">{whenOf(thread.last)}</Txt>}
 						<CountBadge count={count} />
-					</Column>
+					</RowEnd>
 				}
 				onPress={() => onOpen({ threadId: thread.id, date: thread.date ?? undefined })}
 			>
@@ -73,5 +72,3 @@ export function ThreadList({ currentId, onOpen }) {
 
 	return <RecordList data={listed} renderRow={renderRow} onRefresh={() => client.refresh()} />;
 }
-
-const styles = StyleSheet.create({ trailing: { alignItems: "flex-end" } });

@@ -48,6 +48,19 @@ test("a dispatcher's tiles open only the lists that they may see", async () => {
 	expect(screen.queryByText(/Set up your station/)).toBeNull();
 });
 
+test("a dispatcher at a new station is told whom to ask", async () => {
+	await open(NOTHING, { role: "dispatcher" });
+	expect(screen.getAllByText("Ask a manager to add drivers")).toHaveLength(4);
+	expect(screen.queryByRole("button", { name: /add drivers/i })).toBeNull();
+});
+
+test("the grounded vans' row opens Fleet on those vans alone", async () => {
+	await open(FIGURES, { vans: { V1: "active", V2: "grounded" } });
+	await press(button("1 van grounded"));
+	expect(await screen.findByRole("radio", { name: "Grounded 1" })).toBeChecked();
+	expect(screen.getAllByRole("button", { name: /change the status/ })).toHaveLength(1);
+});
+
 test("past midnight with no network, scheduled today counts the new day", async () => {
 	await open(FIGURES, { now: `${TOMORROW}T00:10:00-05:00`, crew: { Ana: {}, Ben: {} } });
 	expect(button("Scheduled today")).toHaveTextContent(/2Scheduled today/);

@@ -5,7 +5,7 @@ import { useAbilities, useRecords, useRecordsWhere, useToday } from "../../store
 const SCORES = {
 	list: { ability: "scorecards.edit", screen: "ScorecardWeek" },
 	source: { ability: "scorecards.edit", screen: "Scorecards" },
-	prompt: "Add drivers' scorecards",
+	lacks: "drivers' scorecards",
 };
 const PEOPLE = {
 	ability: "people.edit",
@@ -47,7 +47,7 @@ const TILES = [
 		format: String,
 		list: { ability: "rollCall.read", screen: "RollCall", params: (today) => ({ date: today }) },
 		source: { ability: "schedule.edit", screen: "Schedule" },
-		prompt: "Add drivers to the schedule",
+		lacks: "drivers to the schedule",
 	},
 ];
 
@@ -66,17 +66,19 @@ export function FigureTiles() {
 	const figures = useFigures(today);
 	const hasDrivers = typeof figures.activeDrivers === "number";
 
-	function tileOf({ name, format, list, source, prompt, ...look }) {
+	function tileOf({ name, format, list, source, lacks, ...look }) {
 		const isKnown = typeof figures[name] === "number";
 		const target = isKnown ? list : hasDrivers ? source : PEOPLE;
 		const open = () => navigation.navigate(target.screen, target.params?.(today));
+		const mayOpen = can(target.ability);
+		const prompt = `${mayOpen ? "Add" : "Ask a manager to add"} ${hasDrivers ? lacks : "drivers"}`;
 		return (
 			<Tile
 				key={name}
 				{...look}
 				figure={isKnown ? format(figures[name]) : "—"}
-				hint={!isKnown && (hasDrivers ? prompt : "Add drivers")}
-				onPress={can(target.ability) ? open : undefined}
+				hint={!isKnown && prompt}
+				onPress={mayOpen ? open : undefined}
 			/>
 		);
 	}

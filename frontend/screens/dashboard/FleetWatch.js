@@ -17,7 +17,7 @@ export function FleetWatch() {
 	function concernAbout(status, words) {
 		const vans = fleet.filter((van) => van.status === status);
 		const title = `${plural(vans.length, "van")} ${words}`;
-		return { ...VAN_STATUSES[status], vans, title, screen: "Fleet" };
+		return { ...VAN_STATUSES[status], vans, title, screen: "Fleet", show: status };
 	}
 
 	const concerns = [
@@ -29,13 +29,14 @@ export function FleetWatch() {
 			vans: fleet.filter(({ id }) => incidents[id] > 0),
 			title: incidentsText(openCount),
 			screen: "Incidents",
+			show: "open",
 		},
 	].filter(({ vans }) => vans.length > 0);
 	if (concerns.length === 0) return null;
 
 	return (
 		<Section title="Fleet">
-			{concerns.map(({ icon, tone, vans, title, screen }) => (
+			{concerns.map(({ icon, tone, vans, title, screen, show }) => (
 				<ListRow
 					key={title}
 					icon={icon}
@@ -43,7 +44,7 @@ export function FleetWatch() {
 					title={title}
 					caption={someNames(vans.map(({ name }) => name))}
 					chevron
-					onPress={() => navigation.navigate(screen)}
+					onPress={() => navigation.navigate(screen, { show })}
 				/>
 			))}
 		</Section>

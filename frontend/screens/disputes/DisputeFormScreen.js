@@ -14,7 +14,7 @@ import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useOrganisation, useTable, useToday } from "../../store/hooks.js";
 import { useOlder } from "../../store/useOlder.js";
 import { creating } from "../../store/writes.js";
-import { useDriverOptions } from "../scorecards/useDriverOptions.js";
+import { DriverField } from "../scorecards/DriverField.js";
 import { useNameOf } from "../scorecards/useNameOf.js";
 import { newestWeekFirst, weekName } from "../scorecards/weeks.js";
 import { CaseFields } from "./CaseFields.js";
@@ -78,13 +78,7 @@ function DisputeForm({ from, navigation }) {
 	return (
 		<InnerPage footer={<SubmitButton form={form} label="Open dispute" />}>
 			<Panel>
-				<SelectField
-					form={form}
-					name="employeeId"
-					label="Driver"
-					options={useDriverOptions()}
-					emptyText="Import scorecards first."
-				/>
+				<DriverField form={form} />
 				<SelectField
 					form={form}
 					name="scorecardId"

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import { metricNamed } from "../../../rules/scores.js";
-import { Column } from "../../components/Layout.js";
-import { ListRow } from "../../components/ListRow.js";
+import { ColumnRow } from "../../components/ColumnRow.js";
+import { RowEnd } from "../../components/RowEnd.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { Txt } from "../../components/Txt.js";
 import { weekName } from "../scorecards/weeks.js";
@@ -17,26 +16,25 @@ export function DisputeRow({ dispute, fullName }) {
 	const [title, ...details] = [fullName, metricNamed(metric).label, weekName(weekStart)].filter(
 		Boolean,
 	);
+	const caption = details.join("\n");
 	const isUrgent = status === "open" && daysLeft <= URGENT_DAYS;
 	return (
-		<ListRow
+		<ColumnRow
 			title={title}
-			caption={details.join("\n")}
+			{...(fullName ? { columns: details, narrow: { caption } } : { caption })}
 			row={dispute}
 			chevron
 			onPress={() => navigation.navigate("Dispute", { id })}
 			trailing={
-				<Column gap="xxs" style={styles.standing}>
+				<RowEnd>
 					<StatusChip {...disputeLooks[status]} />
 					{isCountingDown(dispute) && (
 						<Txt variant="small" tone={isUrgent ? "red" : "quiet"}>
 							{timeLeft(daysLeft)}
 						</Txt>
 					)}
-				</Column>
+				</RowEnd>
 			}
 		/>
 	);
 }
-
-const styles = StyleSheet.create({ standing: { alignItems: "flex-end" } });

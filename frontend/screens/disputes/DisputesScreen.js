@@ -16,6 +16,7 @@ export function DisputesScreen({ navigation }) {
 	const [status, setStatus] = useState(null);
 	const disputes = useStandings(useRecords("disputes"));
 	const older = useOlderOnRequest("disputes", "/disputes");
+	const hasScorecards = useRecords("scorecardWeeks").length > 0;
 	const having = (value) => disputes.filter((dispute) => !value || dispute.status === value);
 	const options = [null, ...DISPUTE_STATUSES].map((value) => ({
 		value,
@@ -37,7 +38,7 @@ export function DisputesScreen({ navigation }) {
 					<FilterPills label="Status" options={options} value={status} onChange={setStatus} />
 				}
 				onRefresh={client.refresh}
-				{...older}
+				{...(hasScorecards && older)}
 				empty={{
 					icon: "flag-outline",
 					title: `No ${status ?? "recent"} disputes`,

@@ -9,8 +9,8 @@ import { Panel } from "../../components/Panel.js";
 import { landOn } from "../../navigation/arrival.js";
 import { deviceTimeZone } from "../../services/device/deviceTimeZone.js";
 import { useClient } from "../../store/hooks.js";
+import { BusinessFields } from "./BusinessFields.js";
 import { NewPasswordField } from "./NewPasswordField.js";
-import { TimeZoneField } from "./TimeZoneField.js";
 import { useEntrance } from "./useEntrance.js";
 
 const BLANK = { name: "", fullName: "", email: "", password: "", setupCode: "" };
@@ -31,14 +31,7 @@ function OrganisationForm({ needsSetupCode }) {
 
 	return (
 		<Panel>
-			<TextField
-				form={form}
-				name="name"
-				label="Business name"
-				kind="name"
-				icon="business-outline"
-			/>
-			<TimeZoneField form={form} hint="Roll call opens at 17:00 in this zone." />
+			<BusinessFields form={form} />
 			<TextField form={form} name="fullName" label="Your name" kind="name" icon="person-outline" />
 			<TextField form={form} name="email" label="Email" kind="email" />
 			<NewPasswordField form={form} label="Choose a password" submits />

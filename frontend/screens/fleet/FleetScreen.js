@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { sortNaturally } from "../../../rules/naturalOrder.js";
-import { Button } from "../../components/Button.js";
+import { ActionButton } from "../../components/ActionButton.js";
+import { ColumnRow } from "../../components/ColumnRow.js";
 import { FilterPills } from "../../components/FilterPills.js";
-import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { StatusChip } from "../../components/StatusChip.js";
@@ -12,7 +12,7 @@ import { TopPage } from "../../components/TopPage.js";
 import { Touchable } from "../../components/Touchable.js";
 import { Txt } from "../../components/Txt.js";
 import { useAbilities, useRecords } from "../../store/hooks.js";
-import { radius, space, TOUCH_TARGET } from "../../theme/index.js";
+import { radius, space, TOUCH_TARGET, useIsRoomy } from "../../theme/index.js";
 import { matchesQuery, plural } from "../../utils/words.js";
 import { useOpenIncidents } from "../incidents/useOpenIncidents.js";
 import { useStatusChange } from "./useStatusChange.js";
@@ -21,20 +21,23 @@ import { VAN_STATUSES, vanStatusOptions } from "./vanStatuses.js";
 const VanRow = memo(function VanRow({ van, openIncidents, onChangeStatus }) {
 	const navigation = useNavigation();
 	const look = VAN_STATUSES[van.status];
-	const detail = van.status === "active" ? van.type : van.statusReason || van.type;
+	const reason = van.status !== "active" && van.statusReason;
+	const isRoomy = useIsRoomy();
 	return (
-		<ListRow
+		<ColumnRow
 			row={van}
 			icon="bus"
 			tone={look.tone}
 			title={van.name}
-			caption={[van.plate, detail].filter(Boolean).join(" · ")}
+			caption={reason}
+			columns={[van.plate, van.type]}
+			narrow={{ caption: [van.plate, reason || van.type].filter(Boolean).join(" · ") }}
 			onPress={() => navigation.navigate("Van", { id: van.id })}
 			actions={
 				<Touchable
 					label={`${look.label}: change the status of ${van.name}`}
 					onPress={() => onChangeStatus(van.id)}
-					style={styles.status}
+					style={[styles.status, isRoomy && styles.statusColumn]}
 				>
 					<StatusChip {...look} />
 				</Touchable>
@@ -45,17 +48,18 @@ const VanRow = memo(function VanRow({ van, openIncidents, onChangeStatus }) {
 					{plural(openIncidents, "open incident")}
 				</Txt>
 			)}
-		</ListRow>
+		</ColumnRow>
 	);
 });
 
-export function FleetScreen({ navigation }) {
+export function FleetScreen({ navigation, route }) {
 	const can = useAbilities();
 	const vehicles = useRecords("vehicles");
 	const openIncidents = useOpenIncidents();
 	const { changeStatus, sheets } = useStatusChange();
 	const [query, setQuery] = useState("");
-	const [shown, setShown] = useState("all");
+	const { show } = route.params ?? {};
+	const shown = Object.hasOwn(VAN_STATUSES, show) ? show : "all";
 
 	const sorted = useMemo(() => sortNaturally(vehicles, ({ name }) => name), [vehicles]);
 	const found = sorted.filter((van) => matchesQuery(query, van.name, van.plate, van.vin, van.type));
@@ -82,9 +86,8 @@ export function FleetScreen({ navigation }) {
 			scroll={false}
 			action={
 				can("fleet.import") && (
-					<Button
-						small
-						variant="outlined"
+					<ActionButton
+						brief
 						icon="cloud-upload-outline"
 						label="Import"
 						onPress={() => navigation.navigate("Import", { kind: "vehicles" })}
@@ -99,7 +102,12 @@ export function FleetScreen({ navigation }) {
 					hasVans && (
 						<>
 							<SearchBox label="Search by name, plate or VIN" value={query} onChange={setQuery} />
-							<FilterPills label="Status" options={pills} value={shown} onChange={setShown} />
+							<FilterPills
+								label="Status"
+								options={pills}
+								value={shown}
+								onChange={(pill) => navigation.setParams({ show: pill })}
+							/>
 						</>
 					)
 				}
@@ -122,4 +130,5 @@ const styles = StyleSheet.create({
 		paddingHorizontal: space.sm,
 		borderRadius: radius.field,
 	},
+	statusColumn: { minWidth: 132, alignItems: "flex-end" },
 });

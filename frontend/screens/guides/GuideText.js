@@ -1,8 +1,9 @@
 import { memo, useMemo } from "react";
-import { Linking, Platform, Text, View } from "react-native";
+import { Linking, Platform, ScrollView, Text, useWindowDimensions, View } from "react-native";
 import Markdown, { MarkdownIt } from "react-native-markdown-display";
+import { Column } from "../../components/Layout.js";
 import { radius, space, type, usePalette } from "../../theme/index.js";
-import { isWeb } from "../../utils/platform.js";
+import { isWeb, scrollerProps } from "../../utils/platform.js";
 
 // Raw HTML stays text, as does any other kind of link. With no image rule nothing is ever fetched:
 // an image is left as a link to itself.
@@ -30,10 +31,34 @@ const headingRule = (depth) =>
 		);
 	};
 
+const LEAST_COLUMN = 92;
+
+// Scrolls sideways rather than squeeze its columns until the words break.
+function Table({ columns, children }) {
+	const minWidth = columns * LEAST_COLUMN * useWindowDimensions().fontScale;
+	return (
+		<ScrollView
+			horizontal
+			{...scrollerProps}
+			contentContainerStyle={{ width: "100%", minWidth }}
+			style={{ marginBottom: space.sm }}
+		>
+			<Column grow gap="none">
+				{children}
+			</Column>
+		</ScrollView>
+	);
+}
+
 const DEPTHS = [1, 2, 3, 4, 5, 6];
 
 const rules = {
 	...Object.fromEntries(DEPTHS.map((depth) => [`heading${depth}`, headingRule(depth)])),
+	table: ({ key, children: [head] }, children) => (
+		<Table key={key} columns={head.children[0].children.length}>
+			{children}
+		</Table>
+	),
 	link: (node, children, _parents, styles) => (
 		<Text key={node.key} role="link" style={styles.link} {...linkProps(node.attributes.href)}>
 			{children}
@@ -70,7 +95,6 @@ function lookOf(colors) {
 		code_inline: { ...code, padding: 0, borderWidth: 0 },
 		code_block: code,
 		fence: code,
-		table: { borderWidth: 0 },
 		tr: { borderColor: colors.tones.neutral.edge },
 		th: { fontWeight: "700" },
 	};

@@ -45,7 +45,9 @@ export function GuidesScreen({ navigation }) {
 				data={inCategory(shown)}
 				renderRow={renderRow}
 				header={
-					<FilterPills label="Category" options={options} value={shown} onChange={setShown} />
+					guides.length > 0 && (
+						<FilterPills label="Category" options={options} value={shown} onChange={setShown} />
+					)
 				}
 				empty={{
 					icon: "book-outline",

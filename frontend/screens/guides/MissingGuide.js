@@ -5,5 +5,5 @@ export function MissingGuide() {
 	const text = useConnection().live
 		? "It has been deleted."
 		: "It is not saved on this device. Connect to read it.";
-	return <AbsentPage empty={{ icon: "book-outline", title: "No such guide", text }} />;
+	return <AbsentPage noun="guide" empty={{ icon: "book-outline", text }} />;
 }

@@ -64,7 +64,7 @@ export function ApplicationSheet({ posting, application, onClose }) {
 			caption={posting.title}
 			submitLabel="Save applicant"
 			onClose={onClose}
-			footer={id && <Button variant="quiet" label="Remove applicant" onPress={remove} />}
+			footer={id && <Button variant="destructive" label="Remove applicant" onPress={remove} />}
 		>
 			<TextField form={form} name="name" label="Name" kind="name" submits />
 			<TextField

@@ -1,8 +1,8 @@
 import { useCallback, useState } from "react";
 import { dateIn } from "../../../rules/dates.js";
 import { compareText } from "../../../rules/naturalOrder.js";
+import { ColumnRow } from "../../components/ColumnRow.js";
 import { FilterPills } from "../../components/FilterPills.js";
-import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { useConnection, useOrganisation, useRecords } from "../../store/hooks.js";
@@ -31,10 +31,11 @@ export function ApplicationsTab({ params, navigation }) {
 		(application) => {
 			const applied = `Applied ${fullDate(dateIn(timeZone, Date.parse(application.appliedAt)))}`;
 			return (
-				<ListRow
+				<ColumnRow
 					row={application}
 					title={application.name}
-					caption={[application.contact, applied].filter(Boolean).join("\n")}
+					columns={[application.contact, applied]}
+					narrow={{ caption: [applied, application.contact].filter(Boolean).join("\n") }}
 					trailing={<StatusChip {...stageLooks[application.stage]} />}
 					onPress={() => setSheet({ application })}
 				/>

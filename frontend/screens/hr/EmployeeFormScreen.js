@@ -10,6 +10,7 @@ import { Panel } from "../../components/Panel.js";
 import { useNotify } from "../../context/NotifyContext.js";
 import { useClient, useRecord, useRecords, useViewer } from "../../store/hooks.js";
 import { optionsOf, roleLabels } from "../../utils/words.js";
+import { useIsLastOwner } from "../access/useIsLastOwner.js";
 import { statusLooks } from "./looks.js";
 import { MissingEmployee } from "./MissingEmployee.js";
 import { queueSave } from "./writes.js";
@@ -76,7 +77,8 @@ function EmployeeForm({ employee, prefilled, navigation }) {
 		},
 	});
 
-	const mayChangeRole = !employee || mayGrant(viewer.role, employee.role);
+	const isLastOwner = useIsLastOwner(employee?.id);
+	const mayChangeRole = !employee || (mayGrant(viewer.role, employee.role) && !isLastOwner);
 	const roles = grantableRoles(viewer.role).map((value) => ({ value, label: roleLabels[value] }));
 	return (
 		<InnerPage

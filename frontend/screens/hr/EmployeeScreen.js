@@ -16,6 +16,7 @@ import { useOnlineAction } from "../../store/useOnlineAction.js";
 import { fullDate } from "../../utils/dates.js";
 import { LeavingSheet } from "../access/LeavingSheet.js";
 import { PersonCard } from "../access/PersonCard.js";
+import { useIsLastOwner } from "../access/useIsLastOwner.js";
 import { statusLooks } from "./looks.js";
 import { MissingEmployee } from "./MissingEmployee.js";
 
@@ -64,10 +65,11 @@ export function EmployeeScreen({ route, navigation }) {
 	const employee = useRecord("employees", id);
 	const viewer = useViewer();
 	const [isLeaving, setIsLeaving] = useState(false);
+	const isLastOwner = useIsLastOwner(id);
 	if (!employee) return <MissingEmployee />;
 
 	const edit = () => navigation.navigate("EmployeeForm", { id });
-	const mayEnd = mayGrant(viewer.role, employee.role);
+	const mayEnd = mayGrant(viewer.role, employee.role) && !isLastOwner;
 	return (
 		<InnerPage action={<IconButton icon="pencil" label="Edit" onPress={edit} />}>
 			<PersonCard

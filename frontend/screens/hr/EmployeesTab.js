@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from "react";
 import { sortNaturally } from "../../../rules/naturalOrder.js";
+import { ColumnRow } from "../../components/ColumnRow.js";
 import { FilterPills } from "../../components/FilterPills.js";
-import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { StatusChip } from "../../components/StatusChip.js";
@@ -15,6 +15,26 @@ const FILTERS = {
 	onLeave: ({ status }) => status === "onLeave",
 	terminated: ({ status }) => status === "terminated",
 };
+
+function EmployeeRow({ employee, onPress }) {
+	const { fullName, role, phone, transporterId, status } = employee;
+	const chip = <StatusChip {...statusLooks[status]} />;
+	return (
+		<ColumnRow
+			row={employee}
+			avatar={fullName}
+			title={fullName}
+			caption={transporterId}
+			columns={[roleLabels[role], phone]}
+			trailing={chip}
+			narrow={{
+				caption: [roleLabels[role], phone].filter(Boolean).join(" · "),
+				trailing: status !== "active" && chip,
+			}}
+			onPress={onPress}
+		/>
+	);
+}
 
 export function EmployeesTab({ params, navigation }) {
 	const employees = useRecords("employees");
@@ -32,12 +52,8 @@ export function EmployeesTab({ params, navigation }) {
 
 	const renderRow = useCallback(
 		(employee) => (
-			<ListRow
-				row={employee}
-				avatar={employee.fullName}
-				title={employee.fullName}
-				caption={[roleLabels[employee.role], employee.phone].filter(Boolean).join(" · ")}
-				trailing={<StatusChip {...statusLooks[employee.status]} />}
+			<EmployeeRow
+				employee={employee}
 				onPress={() => navigation.navigate("Employee", { id: employee.id })}
 			/>
 		),

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { Button } from "../../components/Button.js";
+import { ActionButton } from "../../components/ActionButton.js";
 import { Segmented } from "../../components/Segmented.js";
 import { TopPage } from "../../components/TopPage.js";
 import { space } from "../../theme/index.js";
@@ -17,9 +17,8 @@ export function HRScreen({ route, navigation }) {
 	const params = route.params ?? {};
 	const { value, Tab } = TABS.find((tab) => tab.value === params.tab) ?? TABS[0];
 	const importButton = (
-		<Button
-			small
-			variant="outlined"
+		<ActionButton
+			brief
 			icon="cloud-upload-outline"
 			label="Import"
 			aria-label="Import people"

@@ -1,11 +1,11 @@
 import { useCallback, useState } from "react";
 import { sortNaturally } from "../../../rules/naturalOrder.js";
 import { postingSchema } from "../../../rules/schemas/hiring.js";
+import { ActionButton } from "../../components/ActionButton.js";
 import { FormSheet } from "../../components/form/FormSheet.js";
 import { SwitchField } from "../../components/form/SwitchField.js";
 import { TextField } from "../../components/form/TextField.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
-import { IconButton } from "../../components/IconButton.js";
 import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
 import { StatusChip } from "../../components/StatusChip.js";
@@ -54,10 +54,11 @@ export function PostingsTab({ navigation }) {
 				trailing={<StatusChip {...postingLook(posting)} />}
 				onPress={() => setSheet({ posting })}
 				actions={
-					<IconButton
+					<ActionButton
 						variant="quiet"
 						icon="people-outline"
-						label={`Applicants for ${posting.title}`}
+						label="Applicants"
+						aria-label={`Applicants for ${posting.title}`}
 						onPress={() => navigation.setParams({ tab: "applications", postingId: posting.id })}
 					/>
 				}

@@ -3,13 +3,14 @@ import { IconTile } from "../../components/IconTile.js";
 import { Column, Row } from "../../components/Layout.js";
 import { Panel } from "../../components/Panel.js";
 import { Txt } from "../../components/Txt.js";
+import { useRoomFor } from "../../theme/index.js";
 
 export function ChosenFile({ steps: { file, busy, choose }, children }) {
 	return (
 		<Panel>
-			<Row gap="md">
+			<Row wrap gap="md">
 				<IconTile icon="document-text-outline" tone="blue" />
-				<Column grow>
+				<Column style={useRoomFor(100)}>
 					<Txt variant="strong" numberOfLines={2}>
 						{file.name}
 					</Txt>

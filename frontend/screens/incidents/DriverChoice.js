@@ -23,16 +23,22 @@ function choicesOf({ holders, holder, value, names }) {
 
 export function DriverChoice({ holders, holder, value, onChange, names }) {
 	const people = usePeopleOptions();
+	const choices = choicesOf({ holders, holder, value, names });
 	const [isSearching, setIsSearching] = useState(false);
 	return (
 		<>
 			<Section
 				title="Driver involved"
 				action={
-					<Button small variant="quiet" label="Someone else" onPress={() => setIsSearching(true)} />
+					<Button
+						small
+						variant="quiet"
+						label={choices.length > 1 ? "Someone else" : "Choose someone"}
+						onPress={() => setIsSearching(true)}
+					/>
 				}
 			>
-				{choicesOf({ holders, holder, value, names }).map(({ id, caption }) => (
+				{choices.map(({ id, caption }) => (
 					<ListRow
 						key={String(id)}
 						role="radio"

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { MOST_PHOTOS, newestFirst, openDamage } from "../../../rules/incidents.js";
 import { ChoiceField } from "../../components/form/ChoiceField.js";
@@ -9,11 +10,12 @@ import { TextField } from "../../components/form/TextField.js";
 import { useField } from "../../components/form/useField.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Row } from "../../components/Layout.js";
+import { Notice } from "../../components/Notice.js";
 import { Panel } from "../../components/Panel.js";
 import { usePhotoPicker } from "../../components/photos/usePhotoPicker.js";
 import { Section } from "../../components/Section.js";
 import { SwitchRow } from "../../components/SwitchRow.js";
-import { useRecordsWhere } from "../../store/hooks.js";
+import { useConnection, useRecordsWhere } from "../../store/hooks.js";
 import { optionsOf } from "../../utils/words.js";
 import { AddPhotos } from "./AddPhotos.js";
 import { useVanOptions } from "./choices.js";
@@ -37,6 +39,8 @@ function DamageField({ form, known }) {
 }
 
 export function IncidentForm({ edited, vehicleId, photoUrl }) {
+	const navigation = useNavigation();
+	const { loaded } = useConnection();
 	const names = useNames();
 	const vans = useVanOptions();
 	const picker = usePhotoPicker();
@@ -56,6 +60,13 @@ export function IncidentForm({ edited, vehicleId, photoUrl }) {
 			// A photo that is still being shrunk would be left behind.
 			footer={<SubmitButton form={form} label="Save incident" disabled={picker.busy} />}
 		>
+			{loaded && vans.length === 0 && (
+				<Notice
+					tone="amber"
+					text="An incident belongs to a van, and the fleet has none yet."
+					action={{ label: "Add van", onPress: () => navigation.navigate("VanForm") }}
+				/>
+			)}
 			<Panel>
 				<SelectField
 					form={form}

@@ -1,9 +1,10 @@
 import { useCallback, useMemo, useState } from "react";
 import { fitsFilters, newestFirst } from "../../../rules/incidents.js";
 import { incidentFiltersSchema } from "../../../rules/schemas/incidents.js";
+import { ActionButton } from "../../components/ActionButton.js";
 import { FilterPills } from "../../components/FilterPills.js";
-import { IconButton } from "../../components/IconButton.js";
 import { Notice } from "../../components/Notice.js";
+import { pagingProps } from "../../components/pagingProps.js";
 import { RecordList } from "../../components/RecordList.js";
 import { TopPage } from "../../components/TopPage.js";
 import { useConnection, useRecords } from "../../store/hooks.js";
@@ -90,7 +91,7 @@ export function IncidentsScreen({ route, navigation }) {
 			scroll={false}
 			action={
 				<>
-					<IconButton icon="funnel-outline" label="Filter" onPress={() => setIsFiltering(true)} />
+					<ActionButton icon="funnel-outline" label="Filter" onPress={() => setIsFiltering(true)} />
 					<ReportButton
 						icon="download-outline"
 						label="Export as CSV"
@@ -103,11 +104,7 @@ export function IncidentsScreen({ route, navigation }) {
 				data={rows}
 				renderRow={renderRow}
 				header={header}
-				loading={older.loading}
-				error={older.error}
-				onRetry={older.retry}
-				onLoadOlder={older.hasMore ? older.loadMore : undefined}
-				loadingOlder={older.loading}
+				{...pagingProps(older)}
 				empty={
 					isNarrowed
 						? { icon: "funnel-outline", title: "Nothing matches", text: "Try fewer filters." }

@@ -23,6 +23,7 @@ export function usePeopleOptions() {
 			sortNaturally(employees, ({ fullName }) => fullName).map(({ id, fullName, status }) => ({
 				value: id,
 				label: fullName,
+				avatar: fullName,
 				caption: status === "terminated" ? "Has left" : undefined,
 			})),
 		[employees],

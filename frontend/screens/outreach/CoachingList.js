@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { compareText } from "../../../rules/naturalOrder.js";
 import { describeFigure, needsCoaching, weakMetricsOf } from "../../../rules/scores.js";
@@ -80,6 +81,7 @@ const ALL_WELL = {
 
 export function CoachingList() {
 	const client = useClient();
+	const navigation = useNavigation();
 	const nameOf = useNameOf();
 	const employees = useTable("employees");
 	const { weekStart, scorecards, progress } = useWeek();
@@ -87,6 +89,11 @@ export function CoachingList() {
 	const belowGold = scorecards
 		.filter((each) => needsCoaching(each) && employees[each.employeeId]?.status !== "terminated")
 		.sort((a, b) => a.overallScore - b.overallScore || compareText(nameOf(a), nameOf(b)));
+
+	const importing = {
+		label: "Import CSV",
+		onPress: () => navigation.navigate("Import", { kind: "scorecards" }),
+	};
 
 	const renderRow = (scorecard) => (
 		<CoachingCard
@@ -105,7 +112,7 @@ export function CoachingList() {
 				header={weekStart && <Txt tone="quiet">{weekName(weekStart)}</Txt>}
 				onRefresh={client.refresh}
 				{...progress}
-				empty={weekStart ? ALL_WELL : NO_WEEK}
+				empty={weekStart ? ALL_WELL : { ...NO_WEEK, action: importing }}
 			/>
 			{drafting && (
 				<DraftSheet

@@ -1,6 +1,8 @@
 import { compareText } from "../../../rules/naturalOrder.js";
-import { ListRow } from "../../components/ListRow.js";
+import { Column } from "../../components/Layout.js";
+import { Panel } from "../../components/Panel.js";
 import { RecordList } from "../../components/RecordList.js";
+import { SyncMark } from "../../components/SyncMark.js";
 import { Txt } from "../../components/Txt.js";
 import { useStationTime } from "../../components/useStationTime.js";
 import { useClient, useRecords, useTable } from "../../store/hooks.js";
@@ -19,18 +21,20 @@ export function SentList() {
 		const sender = users[outreach.sentBy];
 		const when = stationTime(outreach.sentAt);
 		return (
-			<ListRow
-				title={nameOf(outreach)}
-				caption={`${when} · from ${sender ? nameOf(sender) : "Deleted user"}`}
-				row={outreach}
-			>
+			<Panel>
+				<Column gap="none">
+					<Txt variant="strong">{nameOf(outreach)}</Txt>
+					<Txt variant="caption">{`${when} · from ${sender ? nameOf(sender) : "Deleted user"}`}</Txt>
+				</Column>
 				<Txt selectable>{outreach.sentText || "The text was erased on request."}</Txt>
-			</ListRow>
+				<SyncMark row={outreach} />
+			</Panel>
 		);
 	}
 
 	return (
 		<RecordList
+			plain
 			data={sent}
 			renderRow={renderRow}
 			onRefresh={client.refresh}

@@ -4,10 +4,11 @@ import { RecordList } from "../../components/RecordList.js";
 import { TopPage } from "../../components/TopPage.js";
 import { Txt } from "../../components/Txt.js";
 import { useClient, useRecordsWhere, useViewer } from "../../store/hooks.js";
+import { useOlderOnRequest } from "../../store/useOlderOnRequest.js";
 import { DisputeSection } from "../disputes/DisputeSection.js";
 import { ScorecardDetails } from "./ScorecardDetails.js";
 import { TierChip } from "./TierChip.js";
-import { newestWeekFirst, weekName } from "./weeks.js";
+import { newestWeekFirst, weekName, WEEKS_ALWAYS_HELD } from "./weeks.js";
 
 const NONE_YET = {
 	icon: "stats-chart-outline",
@@ -21,6 +22,8 @@ export function MyScorecardScreen({ navigation }) {
 	const [latest, ...earlier] = newestWeekFirst(
 		useRecordsWhere("scorecards", "employeeId", employeeId),
 	);
+
+	const older = useOlderOnRequest("scorecards", "/scorecards", { employeeId });
 
 	const renderRow = (scorecard) => (
 		<ListRow
@@ -51,6 +54,7 @@ export function MyScorecardScreen({ navigation }) {
 				renderRow={renderRow}
 				header={header}
 				onRefresh={client.refresh}
+				{...(earlier.length >= WEEKS_ALWAYS_HELD && older)}
 				empty={latest ? null : NONE_YET}
 			/>
 		</TopPage>

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
-import { figureText, METRICS, metricNamed } from "../../../rules/scores.js";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { figureText, METRICS } from "../../../rules/scores.js";
 import { Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Txt } from "../../components/Txt.js";
-import { space, useIsWide } from "../../theme/index.js";
+import { useIsTextLarge } from "../../components/useIsTextLarge.js";
+import { space, useIsRoomy } from "../../theme/index.js";
 import { TierChip, tierLooks } from "./TierChip.js";
 
 const HEADINGS = {
@@ -17,18 +18,31 @@ const HEADINGS = {
 	speedingEvents: "Speeding",
 };
 
-const useColumns = () => (useIsWide() ? METRICS : [metricNamed("overallScore")]);
+// The window's width from which every metric fits beside the sidebar and a name.
+const WHOLE_FROM = 1140;
+const FIRST_FEW = 5;
+
+function useColumns() {
+	const { width, fontScale } = useWindowDimensions();
+	const isRoomy = useIsRoomy();
+	if (width >= WHOLE_FROM * fontScale) return METRICS;
+	return METRICS.slice(0, isRoomy ? FIRST_FEW : 1);
+}
+
+const cellOf = (index) => [styles.figure, index === 0 && styles.score];
 
 // Each row speaks its own labels, so a screen reader skips the headings.
 export function ScoreHeadings() {
 	const columns = useColumns();
+	// Large text puts the figures below the name, where no heading would stand over them.
+	if (useIsTextLarge()) return null;
 	return (
 		<Row aria-hidden gap="none" style={styles.headings}>
 			<Txt variant="small" tone="quiet" style={styles.name}>
 				Driver
 			</Txt>
-			{columns.map(({ name }) => (
-				<Txt key={name} variant="small" tone="quiet" style={styles.figure}>
+			{columns.map(({ name }, index) => (
+				<Txt key={name} variant="small" tone="quiet" style={cellOf(index)}>
 					{HEADINGS[name]}
 				</Txt>
 			))}
@@ -53,7 +67,7 @@ export function ScoreRow({ scorecard, fullName, onPress }) {
 			trailing={
 				<Row gap="none">
 					{columns.map(({ name }, index) => (
-						<Txt key={name} variant={index === 0 ? "strong" : "caption"} style={styles.figure}>
+						<Txt key={name} variant={index === 0 ? "strong" : "caption"} style={cellOf(index)}>
 							{figureText(name, scorecard[name])}
 						</Txt>
 					))}
@@ -70,5 +84,6 @@ const styles = StyleSheet.create({
 	headings: { paddingHorizontal: space.lg, marginBottom: -space.xs },
 	name: { flex: 1 },
 	figure: { width: 68, textAlign: "right", fontVariant: ["tabular-nums"] },
-	tier: { minWidth: 108, paddingLeft: space.lg },
+	score: { width: "auto", minWidth: 40 },
+	tier: { minWidth: 104, paddingLeft: space.md },
 });

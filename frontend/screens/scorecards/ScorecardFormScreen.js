@@ -1,3 +1,4 @@
+import { StyleSheet, View } from "react-native";
 import { addDays, dateIn, instantOf, toTimestamp, weekStartOf } from "../../../rules/dates.js";
 import { DISPUTE_DAYS } from "../../../rules/disputes.js";
 import { date } from "../../../rules/schemas/fields.js";
@@ -6,10 +7,10 @@ import { METRICS } from "../../../rules/scores.js";
 import { Button } from "../../components/Button.js";
 import { DateField } from "../../components/form/MomentField.js";
 import { NumberField } from "../../components/form/NumberField.js";
-import { SelectField } from "../../components/form/SelectField.js";
 import { SubmitButton } from "../../components/form/SubmitButton.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
 import { InnerPage } from "../../components/InnerPage.js";
+import { Row } from "../../components/Layout.js";
 import { Panel } from "../../components/Panel.js";
 import { Placeholder } from "../../components/Placeholder.js";
 import { Txt } from "../../components/Txt.js";
@@ -23,8 +24,9 @@ import {
 	useRecords,
 	useToday,
 } from "../../store/hooks.js";
+import { useIsRoomy } from "../../theme/index.js";
+import { DriverField } from "./DriverField.js";
 import { addingScorecard, deletingScorecard, editingScorecard } from "./scorecardWrites.js";
-import { useDriverOptions } from "./useDriverOptions.js";
 import { useNameOf } from "./useNameOf.js";
 import { weekName } from "./weeks.js";
 
@@ -42,16 +44,20 @@ const figuresOf = (scorecard) =>
 	Object.fromEntries(METRICS.map(({ name }) => [name, scorecard[name] ?? null]));
 
 function FigureFields({ form }) {
+	const share = useIsRoomy() ? styles.half : styles.whole;
 	return (
 		<Panel>
-			{METRICS.map(({ name, label, whole, unit }) => (
-				<NumberField
-					key={name}
-					{...{ form, name, whole }}
-					label={unit ? `${label} (${unit})` : label}
-					optional={name !== "overallScore"}
-				/>
-			))}
+			<Row wrap gap="md" style={styles.figures}>
+				{METRICS.map(({ name, label, whole, unit }) => (
+					<View key={name} style={share}>
+						<NumberField
+							{...{ form, name, whole }}
+							label={unit ? `${label} (${unit})` : label}
+							optional={name !== "overallScore"}
+						/>
+					</View>
+				))}
+			</Row>
 			<DateField
 				form={form}
 				name="publishedOn"
@@ -94,13 +100,7 @@ function AddForm({ navigation }) {
 	return (
 		<InnerPage footer={<SubmitButton form={form} label="Add scorecard" />}>
 			<Panel>
-				<SelectField
-					form={form}
-					name="employeeId"
-					label="Driver"
-					options={useDriverOptions()}
-					emptyText="Add drivers in HR first."
-				/>
+				<DriverField form={form} />
 				<DateField form={form} name="weekStart" label="First day of the week" max={today} />
 			</Panel>
 			<FigureFields form={form} />
@@ -146,7 +146,12 @@ function EditForm({ scorecard, navigation }) {
 				{fullName} · {weekName(weekStart)}
 			</Txt>
 			<FigureFields form={form} />
-			<Button variant="quiet" icon="trash-outline" label="Delete scorecard" onPress={remove} />
+			<Button
+				variant="destructive"
+				icon="trash-outline"
+				label="Delete scorecard"
+				onPress={remove}
+			/>
 		</InnerPage>
 	);
 }
@@ -169,3 +174,9 @@ export function ScorecardFormScreen({ route, navigation }) {
 		</InnerPage>
 	);
 }
+
+const styles = StyleSheet.create({
+	figures: { alignItems: "flex-start" },
+	half: { flexGrow: 1, flexBasis: "40%" },
+	whole: { width: "100%" },
+});

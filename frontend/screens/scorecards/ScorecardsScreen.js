@@ -1,13 +1,10 @@
-import { Button } from "../../components/Button.js";
+import { ActionButton } from "../../components/ActionButton.js";
 import { ListRow } from "../../components/ListRow.js";
 import { RecordList } from "../../components/RecordList.js";
 import { TopPage } from "../../components/TopPage.js";
 import { useClient, useRecords } from "../../store/hooks.js";
 import { useOlderOnRequest } from "../../store/useOlderOnRequest.js";
-import { newestWeekFirst, weekName, weekSummary } from "./weeks.js";
-
-// A snapshot holds two years of weeks, so a shorter list is the whole of it.
-const WEEKS_ALWAYS_HELD = 104;
+import { newestWeekFirst, weekName, WEEKS_ALWAYS_HELD, weekSummary } from "./weeks.js";
 
 export function ScorecardsScreen({ navigation }) {
 	const client = useClient();
@@ -30,9 +27,8 @@ export function ScorecardsScreen({ navigation }) {
 			title="Scorecards"
 			scroll={false}
 			action={
-				<Button
-					small
-					variant="outlined"
+				<ActionButton
+					brief
 					icon="add"
 					label="Add"
 					aria-label="Add a scorecard"

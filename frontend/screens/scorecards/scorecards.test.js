@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { addDays } from "../../../rules/dates.js";
 import { renderPart, renderScreen, settle } from "../../testing/renderScreen.js";
 import {
 	disputeOn,
@@ -77,6 +78,24 @@ describe("a driver", () => {
 		expect(await screen.findByText("The buckle sensor was faulty")).toBeTruthy();
 		expect(screen.queryByRole("radio")).toBeNull();
 		expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
+	});
+
+	it("can ask for the weeks that a snapshot leaves out", async () => {
+		const scorecards = Array.from({ length: 110 }, (_, age) =>
+			scorecardOf(VIEWER.employeeId, 80, { weekStart: addDays(WEEK, -7 * age) }),
+		);
+		const answer = () => ({ items: [] });
+		const client = await stationClient({
+			role: "driver",
+			now: NOW,
+			records: { scorecards },
+			answer,
+		});
+		await renderScreen("MyScorecard", { client });
+		fireEvent.press(await screen.findByRole("button", { name: "Load older" }));
+		await settle();
+		expect(client.requests.map(({ path }) => path)).toContain("/scorecards");
+		expect(screen.queryByRole("button", { name: "Load older" })).toBeNull();
 	});
 
 	it("sees the latest score and tier on Home's card", async () => {

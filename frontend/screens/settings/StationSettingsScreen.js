@@ -2,14 +2,13 @@ import { organisationSchema } from "../../../rules/schemas/access.js";
 import { SelectField } from "../../components/form/SelectField.js";
 import { SubmitButton } from "../../components/form/SubmitButton.js";
 import { SwitchField } from "../../components/form/SwitchField.js";
-import { TextField } from "../../components/form/TextField.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
 import { InnerPage } from "../../components/InnerPage.js";
 import { Panel } from "../../components/Panel.js";
 import { Placeholder } from "../../components/Placeholder.js";
 import { useClient, useOrganisation } from "../../store/hooks.js";
 import { rowPatched } from "../../store/writes.js";
-import { TimeZoneField } from "../entry/TimeZoneField.js";
+import { BusinessFields } from "../entry/BusinessFields.js";
 
 const DAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 const DAY_OPTIONS = DAYS.map((label, value) => ({ value, label }));
@@ -35,18 +34,7 @@ function StationForm({ organisation, onSaved }) {
 	return (
 		<InnerPage footer={<SubmitButton form={form} />}>
 			<Panel>
-				<TextField
-					form={form}
-					name="name"
-					label="Business name"
-					kind="name"
-					icon="business-outline"
-					submits
-				/>
-				<TimeZoneField
-					form={form}
-					hint="Shifts and the 17:00 roll call follow this zone's clock."
-				/>
+				<BusinessFields form={form} />
 				<SelectField
 					form={form}
 					name="weekStartsOn"

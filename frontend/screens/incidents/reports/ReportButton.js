@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { IconButton } from "../../../components/IconButton.js";
+import { ActionButton } from "../../../components/ActionButton.js";
 import { useNotify } from "../../../context/NotifyContext.js";
 import { useClient } from "../../../store/hooks.js";
 
@@ -23,7 +23,7 @@ export function ReportButton({ icon, label, make }) {
 	}
 
 	return (
-		<IconButton
+		<ActionButton
 			icon={busy ? "hourglass-outline" : icon}
 			label={label}
 			aria-busy={busy}

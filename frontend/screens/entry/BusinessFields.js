@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { SelectField } from "../../components/form/SelectField.js";
+import { TextField } from "../../components/form/TextField.js";
 import { deviceTimeZone } from "../../services/device/deviceTimeZone.js";
 
 // Listed first, and all that a phone offers besides its own zone, as Hermes cannot list them.
@@ -20,7 +21,7 @@ const USUAL_ZONES = {
 	"Australia/Sydney": "Eastern Australia",
 };
 
-export function TimeZoneField({ form, hint }) {
+export function BusinessFields({ form }) {
 	const saved = form.formState.defaultValues.timeZone;
 	const options = useMemo(() => {
 		const every = Intl.supportedValuesOf?.("timeZone") ?? [];
@@ -30,11 +31,21 @@ export function TimeZoneField({ form, hint }) {
 	}, [saved]);
 
 	return (
-		<SelectField
-			name="timeZone"
-			label="Time zone"
-			icon="time-outline"
-			{...{ form, options, hint }}
-		/>
+		<>
+			<TextField
+				form={form}
+				name="name"
+				label="Business name"
+				kind="name"
+				icon="business-outline"
+			/>
+			<SelectField
+				name="timeZone"
+				label="Time zone"
+				icon="time-outline"
+				hint="Shifts and the 17:00 roll call follow this zone's clock."
+				{...{ form, options }}
+			/>
+		</>
 	);
 }
