@@ -127,15 +127,7 @@ export function planFill(day) {
 
 // Builds a day from records. `shifts`, `rollCalls` and `assignments` are that date's alone.
 export function buildDay(records) {
-	const {
-		employees = [],
-		vehicles,
-		shiftTypes,
-		usualVans,
-		shifts,
-		rollCalls,
-		assignments,
-	} = records;
+	const { employees, vehicles, shiftTypes, usualVans, shifts, rollCalls, assignments } = records;
 	const by = (rows, key) => new Map(rows.map((row) => [row[key], row]));
 	const people = by(employees, "id");
 	const types = by(shiftTypes, "id");

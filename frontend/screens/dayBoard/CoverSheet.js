@@ -1,4 +1,5 @@
 import { sortNaturally } from "../../../rules/naturalOrder.js";
+import { isWorking } from "../../../rules/vans.js";
 import { OptionSheet } from "../../components/OptionSheet.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
@@ -12,7 +13,7 @@ import { onDay, shiftText } from "./wording.js";
 const CONFIRMED_FIRST = [(row) => row.status === "confirmed", (row) => row.status === "pending"];
 
 function reserveOptions(board, declined) {
-	const reserves = board.rows.filter((row) => row.isReserve && row.status !== "declined");
+	const reserves = board.rows.filter((row) => row.isReserve && isWorking(row));
 	return sortRows(reserves, CONFIRMED_FIRST).map((row) => ({
 		value: row.id,
 		label: row.name,

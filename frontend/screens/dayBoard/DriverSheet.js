@@ -1,6 +1,7 @@
 import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { mayOverride } from "../../../rules/abilities.js";
+import { isWorking } from "../../../rules/vans.js";
 import { Button } from "../../components/Button.js";
 import { Column, Row } from "../../components/Layout.js";
 import { FilterPills } from "../../components/FilterPills.js";
@@ -43,7 +44,7 @@ function VanAndPhone({ row }) {
 	const openSheet = useOpenSheet();
 	return (
 		<>
-			{row.status !== "declined" && (
+			{isWorking(row) && (
 				<Section plain title="Van">
 					<Row>
 						<Column grow>
@@ -100,7 +101,7 @@ export function DriverSheet({ subject: row, onClose }) {
 			{isSettled ? (
 				<VanAndPhone row={row} />
 			) : (
-				<View style={row.status === "declined" ? styles.oneSection : styles.twoSections} />
+				<View style={isWorking(row) ? styles.twoSections : styles.oneSection} />
 			)}
 		</Sheet>
 	);

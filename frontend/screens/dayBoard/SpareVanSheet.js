@@ -1,4 +1,4 @@
-import { isOffTheRoad } from "../../../rules/vans.js";
+import { isOffTheRoad, isWorking } from "../../../rules/vans.js";
 import { OptionSheet } from "../../components/OptionSheet.js";
 import { sortRows } from "./arrangement.js";
 import { holderOf, rowOf } from "./board.js";
@@ -23,7 +23,7 @@ export function SpareVanSheet({ board, subject: van, onClose }) {
 	const { give } = useBoardActions();
 	const mayGive = useMaintenanceCheck();
 	const obstacle = obstacleTo(board, van);
-	const working = obstacle ? [] : board.rows.filter(({ status }) => status !== "declined");
+	const working = obstacle ? [] : board.rows.filter(isWorking);
 
 	async function choose(id) {
 		const row = rowOf(board, id);

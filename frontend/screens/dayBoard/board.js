@@ -4,7 +4,7 @@
 //   day    the same people, in the shape that rules/vans.js takes
 import { naturalKey } from "../../../rules/naturalOrder.js";
 import { hasStarted, statusAt } from "../../../rules/rollCall.js";
-import { buildDay, freeVans, isOffTheRoad, lacksVan } from "../../../rules/vans.js";
+import { buildDay, freeVans, isOffTheRoad, isWorking, lacksVan } from "../../../rules/vans.js";
 
 const byEmployee = (rows) => new Map(rows.map((row) => [row.employeeId, row]));
 
@@ -48,6 +48,7 @@ export function buildBoard(records) {
 	const assignmentOf = byEmployee(standing);
 	const accountOf = byEmployee(Object.values(users).filter(({ active }) => active));
 	const day = buildDay({
+		employees: Object.values(employees),
 		vehicles: Object.values(vehicles),
 		shiftTypes: Object.values(shiftTypes),
 		usualVans: Object.values(records.usualVans),
@@ -56,8 +57,8 @@ export function buildBoard(records) {
 		assignments: standing,
 	});
 	const nameOf = (employeeId) => employees[employeeId]?.fullName ?? "Unknown driver";
-	const isWorking = (id) => shiftOf.has(id) && answerOf.get(id)?.status !== "declined";
-	const covers = rollCalls.filter(({ coveredBy }) => isWorking(coveredBy));
+	const isComing = (id) => shiftOf.has(id) && answerOf.get(id)?.status !== "declined";
+	const covers = rollCalls.filter(({ coveredBy }) => isComing(coveredBy));
 	const coverFor = new Map(covers.map(({ employeeId, coveredBy }) => [employeeId, coveredBy]));
 	const coveredBy = new Map(covers.map(({ employeeId, coveredBy }) => [coveredBy, employeeId]));
 
@@ -78,6 +79,7 @@ export function buildBoard(records) {
 			sortKey: naturalKey(nameOf(id)),
 			phone: employees[id]?.phone,
 			isOnLeave: employees[id]?.status === "onLeave",
+			hasLeft: member.hasLeft,
 			hasAccount: accountOf.has(id),
 			shiftTypeId: shift.shiftTypeId,
 			shiftName: type?.name ?? "Shift",
@@ -99,7 +101,7 @@ export function buildBoard(records) {
 			lostVehicleId: lostVan?.id,
 			lostVanName: lostVan?.name,
 			lostBecause: loss && (loss.releaseReason ?? lostVan?.status),
-			isDisplaced: Boolean(lostVan) && !vehicleId && status !== "declined",
+			isDisplaced: Boolean(lostVan) && !vehicleId && isWorking(member),
 			pending: Boolean(answerOf.get(id)?.pending || assignmentOf.get(id)?.pending),
 		};
 	});

@@ -35,7 +35,7 @@ export function overrideWrite(board, row, { status, reason = null }, actor) {
 	if (status !== "declined") {
 		Object.assign(fields, { freedVehicleId: null, coveredBy: null });
 		const van = freedVanOf(board, row);
-		if (van) vanEffects.push(vanEffect(date, id, van.id));
+		if (van && !row.hasLeft) vanEffects.push(vanEffect(date, id, van.id));
 	} else if (row.vehicleId) {
 		fields.freedVehicleId = row.vehicleId;
 		vanEffects.push(vanEffect(date, id, null));

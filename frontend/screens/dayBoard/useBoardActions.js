@@ -41,6 +41,10 @@ export function createBoardActions(client, notify) {
 		const board = readBoard(client, date);
 		const row = rowOf(board, id);
 		if (!row) return null;
+		if (to && row.hasLeft) {
+			notify(`${row.name} has left, so cannot be given a van.`, { tone: "amber" });
+			return null;
+		}
 		const text = holding(board, row, to);
 		if (row.vehicleId === to) {
 			notify(text);
@@ -70,8 +74,10 @@ export function createBoardActions(client, notify) {
 		swap({ date, id }, vehicleId) {
 			const board = readBoard(client, date);
 			const [row, holder] = [rowOf(board, id), holderOf(board, vehicleId)];
-			if (!row || !holder || holder === row) return void give({ date, id }, vehicleId);
-			const isPassedOn = row.vehicleId && !isOffTheRoad(board.vehicles[row.vehicleId]);
+			if (!row || row.hasLeft || !holder || holder === row)
+				return void give({ date, id }, vehicleId);
+			const isPassedOn =
+				row.vehicleId && !holder.hasLeft && !isOffTheRoad(board.vehicles[row.vehicleId]);
 			const inReturn = isPassedOn ? row.vehicleId : null;
 			const changes = [
 				{ employeeId: id, from: row.vehicleId, to: vehicleId },

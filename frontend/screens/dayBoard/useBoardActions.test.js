@@ -110,3 +110,22 @@ test("a reserve who covers a shift with another start is asked again", async () 
 		vehicleId: "V2",
 	});
 });
+
+test("someone who has left gets no van by Fill, tap, choice, swap, undo or a corrected decline", async () => {
+	const { fill, cycle, give, swap, override, lastUndo, lastNews } = await start({
+		Ana: { hasLeft: true, status: "declined", freedVehicleId: "V3" },
+		Ben: { hasLeft: true, van: "V1" },
+		Cy: { van: "V2" },
+	});
+	override(row("Ana"), { status: "confirmed" });
+	expect([fill(TOMORROW), cycle(row("Ana"))]).toEqual([null, false]);
+	give(row("Ana"), "V3");
+	swap(row("Ana"), "V2");
+	expect(lastNews()).toBe("Ana has left, so cannot be given a van.");
+	swap(row("Cy"), "V1");
+	expect(vansOf("Ana", "Ben", "Cy")).toEqual([null, null, "V1"]);
+
+	jest.spyOn(client, "takeBack").mockReturnValue(false);
+	lastUndo()();
+	expect([lastNews(), row("Ben").vehicleId]).toEqual(["Ben has left, so it cannot go back.", null]);
+});

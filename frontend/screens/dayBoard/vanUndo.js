@@ -3,12 +3,14 @@ import { holderOf, rowOf } from "./board.js";
 import { vanStateText } from "./wording.js";
 
 // Why a change cannot be reversed along with the `others`, or null.
-function obstacleTo(board, { from }, others) {
+function obstacleTo(board, { employeeId, from }, others) {
 	if (!from) return null;
+	const row = rowOf(board, employeeId);
+	if (row.hasLeft) return `${row.name} has left`;
 	const van = board.vehicles[from];
 	if (isOffTheRoad(van)) return vanStateText(van.name, van.status);
 	const holder = holderOf(board, from);
-	const isFreed = !holder || others.some(({ employeeId }) => employeeId === holder.id);
+	const isFreed = !holder || others.some((other) => other.employeeId === holder.id);
 	return isFreed ? null : `${van.name} is taken: ${holder.name} has it`;
 }
 

@@ -50,6 +50,7 @@ export function notesOf(row) {
 		],
 		[isUnanswered && row.shiftChanged, "amber", () => "Shift changed"],
 		[isUnanswered && !row.hasAccount, "amber", () => "No account"],
+		[row.hasLeft, "red", () => "Has left"],
 		[row.isOnLeave, "amber", () => "On leave"],
 		[row.coverName, "quiet", () => `Covered by ${row.coverName}`],
 		[row.coveringName, "quiet", () => `Covering for ${row.coveringName}`],

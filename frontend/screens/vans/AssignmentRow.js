@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isWorking } from "../../../rules/vans.js";
 import { IconButton } from "../../components/IconButton.js";
 import { CrewRow } from "../dayBoard/CrewRow.js";
 import { CoverButton, FreeVanButton } from "../dayBoard/RowButtons.js";
@@ -39,13 +40,15 @@ export function AssignmentRow({ row }) {
 	const incidents = useOpenIncidents()[row.vehicleId];
 	const notes = notesOf(row);
 
-	if (row.status === "declined") {
+	if (!isWorking(row)) {
 		return (
 			<CrewRow
 				row={row}
 				notes={notes}
 				onPress={() => openSheet("driver", row)}
-				actions={row.needsCover && <CoverButton row={row} />}
+				actions={
+					row.needsCover ? <CoverButton row={row} /> : row.vehicleId && <FreeVanButton row={row} />
+				}
 			/>
 		);
 	}

@@ -22,16 +22,27 @@ export const vanRecord = (name, status = "active") => ({
 	status,
 });
 
-// `crew` gives, by name, { type, status, van, usual, phone, date, isOff, isViewer } and any other
+// `crew` gives, by name, { type, status, van, usual, phone, date, isOff, hasLeft, isViewer } and any other
 // field of their roll call. `vans` gives each van's status by its name.
 function eveningRecords({ crew, vans }) {
 	const people = Object.entries(crew).map(([name, details]) => {
-		const { type = "Standard", van, usual, phone, date, isOff, isViewer, ...answer } = details;
+		const {
+			type = "Standard",
+			van,
+			usual,
+			phone,
+			date,
+			isOff,
+			hasLeft,
+			isViewer,
+			...answer
+		} = details;
 		const id = isViewer ? VIEWER.employeeId : name;
 		const { start, end } = shiftTypes.find((each) => each.id === type);
+		const status = hasLeft ? "terminated" : "active";
 		const onDay = (kind, fields) => !isOff && dayRecord(kind, id, fields, date);
 		return {
-			employees: !isViewer && { id, fullName: name, role: "driver", status: "active", phone },
+			employees: !isViewer && { id, fullName: name, role: "driver", status, phone },
 			scheduleEntries: onDay("scheduleEntries", { shiftTypeId: type, start, end }),
 			rollCalls: onDay("rollCalls", { status: "pending", ...answer }),
 			vanAssignments: van && onDay("vanAssignments", { vehicleId: van }),
