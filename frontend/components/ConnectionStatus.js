@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { memo, useDeferredValue } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { useClient, useConnection } from "../store/hooks.js";
+import { useClient, useConnection, useUnsentCount } from "../store/hooks.js";
 import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../theme/index.js";
 import { plural } from "../utils/words.js";
 import { Icon } from "./Icon.js";
@@ -8,6 +9,7 @@ import { Column, Row } from "./Layout.js";
 import { Notice } from "./Notice.js";
 import { Touchable } from "./Touchable.js";
 import { Txt } from "./Txt.js";
+import { useIsTextLarge } from "./useIsTextLarge.js";
 import { useUnloadWarning } from "./useUnloadWarning.js";
 
 const UNSENT_SCREEN = "UnsentChanges";
@@ -18,15 +20,16 @@ export function SyncSpinner() {
 	return syncing ? <ActivityIndicator aria-label="Syncing" size={14} color={colors.quiet} /> : null;
 }
 
-export function StatusLine({ caption }) {
+const Status = memo(function Status({ caption, waiting }) {
 	const styles = useStyles();
 	const navigation = useNavigation();
-	const { live, syncing, waiting } = useConnection();
+	const { live, syncing } = useConnection();
+	const isLarge = useIsTextLarge();
 	const state = live ? "Live" : syncing ? "Connecting" : "Offline";
 	return (
 		<Row gap="xs" style={[styles.line, waiting > 0 && styles.lineWithLink]}>
 			<View style={[styles.dot, live && styles.live]} />
-			<Txt variant="caption" numberOfLines={1} style={styles.words}>
+			<Txt variant="caption" numberOfLines={isLarge ? 2 : 1} style={styles.words}>
 				{[state, waiting > 0 && `${waiting} waiting`, caption].filter(Boolean).join(" · ")}
 			</Txt>
 			<SyncSpinner />
@@ -41,6 +44,11 @@ export function StatusLine({ caption }) {
 			)}
 		</Row>
 	);
+});
+
+export function StatusLine({ caption }) {
+	// What was tapped changes first, and the count follows.
+	return <Status caption={caption} waiting={useDeferredValue(useUnsentCount("waiting"))} />;
 }
 
 function UnsavedWarning({ count }) {
@@ -59,7 +67,9 @@ export function ConnectionNotices() {
 	const client = useClient();
 	const navigation = useNavigation();
 	const route = useRoute();
-	const { slow, error, refused, unsaved } = useConnection();
+	const { slow, error } = useConnection();
+	const refused = useUnsentCount("refused");
+	const unsaved = useUnsentCount("unsaved");
 	const showsRefused = refused > 0 && route.name !== UNSENT_SCREEN;
 	if (!slow && !error && !showsRefused && unsaved === 0) return null;
 

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { afterEach, describe, it } from "node:test";
 import { eventually, setClock, useTestServer } from "../../backend/testing/testServer.js";
 import { networkDevice } from "../testing/networkDevice.js";
-import { selectConnection, selectRecords } from "./selectors.js";
+import { selectConnection, selectRecords, selectUnsent } from "./selectors.js";
 import { creating, patching } from "./writes.js";
 
 const newVan = (name, id = randomUUID()) =>
@@ -15,7 +15,10 @@ const newVan = (name, id = randomUUID()) =>
 	});
 
 const vansOn = (device) => selectRecords(device.state(), "vehicles");
-const connectionOf = (device) => selectConnection(device.state());
+const connectionOf = (device) => ({
+	...selectConnection(device.state()),
+	...selectUnsent(device.state()),
+});
 
 describe("the client against a real server", () => {
 	const api = useTestServer();

@@ -9,6 +9,8 @@ import {
 	selectRecords,
 	selectTable,
 	selectToday,
+	selectUnsent,
+	selectView,
 } from "./selectors.js";
 
 // What screens get until the first snapshot arrives.
@@ -35,6 +37,9 @@ export const useNow = () => useSelector((state) => state.clock.minute);
 
 export const useConnection = () => useSelector(selectConnection, shallowEqual);
 
+// How many writes are `waiting`, `refused` or `unsaved`.
+export const useUnsentCount = (which) => useSelector((state) => selectUnsent(state)[which]);
+
 export const useOutbox = () => useSelector((state) => state.outbox);
 
 // Records by id.
@@ -42,12 +47,12 @@ export const useTable = (kind) => useSelector((state) => selectTable(state, kind
 
 export const useRecords = (kind) => useSelector((state) => selectRecords(state, kind));
 
-export const useRecord = (kind, id) => useSelector((state) => selectTable(state, kind)[id]);
+export const useRecord = (kind, id) => useSelector((state) => selectView(state, kind).find(id));
 
 // The records whose `field` is `value`. The list keeps its identity until one of them changes.
 export function useRecordsWhere(kind, field, value) {
 	const select = useCallback(
-		(state) => selectRecords(state, kind).filter((row) => row[field] === value),
+		(state) => selectView(state, kind).where(field, value),
 		[kind, field, value],
 	);
 	return useSelector(select, shallowEqual);

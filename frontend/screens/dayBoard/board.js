@@ -1,10 +1,9 @@
 // A board is one day as Roll Call, Vans and the Dashboard show it:
 //   rows   one for each scheduled person, holding only primitives so that it compares cheaply
-//   byId   those rows by employee id, which selectBoard() adds
+//   byId   those rows by employee id
 //   day    the same people, in the shape that rules/vans.js takes
-import { naturalKey } from "../../../rules/naturalOrder.js";
-import { hasStarted, statusAt } from "../../../rules/rollCall.js";
-import { buildDay, freeVans, isOffTheRoad, isWorking, lacksVan } from "../../../rules/vans.js";
+import { hasStarted } from "../../../rules/rollCall.js";
+import { buildDay, freeVans, isOffTheRoad } from "../../../rules/vans.js";
 
 const byEmployee = (rows) => new Map(rows.map((row) => [row.employeeId, row]));
 
@@ -25,21 +24,9 @@ function afterGroundings({ shiftOf, assignments, holdings, vehicles, zone, now }
 	};
 }
 
-function answerFields(rollCall = {}, { employees, users }) {
-	const overrider = employees[users[rollCall.overrideBy]?.employeeId];
-	return {
-		reason: rollCall.reason,
-		respondedAt: rollCall.respondedAt,
-		arrivedLate: rollCall.arrivedLate,
-		overrideAt: rollCall.overrideAt,
-		overriderName: overrider?.fullName,
-		shiftChanged: Boolean(rollCall.shiftChangedAt),
-		freedVehicleId: rollCall.freedVehicleId,
-	};
-}
-
 // `shifts`, `rollCalls`, `assignments` and `holdings` list that date's records; the rest are by id.
-export function buildBoard(records) {
+// `rowFrom` comes from createRowKeeper().
+export function buildBoard(records, rowFrom) {
 	const { date, today, zone, now, shifts, rollCalls, employees, users, vehicles, shiftTypes } =
 		records;
 	const shiftOf = byEmployee(shifts);
@@ -63,49 +50,32 @@ export function buildBoard(records) {
 	const coveredBy = new Map(covers.map(({ employeeId, coveredBy }) => [coveredBy, employeeId]));
 
 	const rows = day.crew.map((member) => {
-		const { employeeId: id, vehicleId } = member;
+		const id = member.employeeId;
 		const shift = shiftOf.get(id);
-		const type = shiftTypes[shift.shiftTypeId];
-		const status = statusAt(answerOf.get(id), shift, zone, now);
-		const van = vehicles[vehicleId];
+		const answer = answerOf.get(id);
 		const loss = lossOf.get(id);
-		const lostVan = vehicles[loss?.vehicleId];
-		return {
-			id,
+		return rowFrom(member, {
 			date,
 			today,
 			zone,
+			now,
 			name: nameOf(id),
-			sortKey: naturalKey(nameOf(id)),
-			phone: employees[id]?.phone,
-			isOnLeave: employees[id]?.status === "onLeave",
-			hasLeft: member.hasLeft,
+			employee: employees[id],
 			hasAccount: accountOf.has(id),
-			shiftTypeId: shift.shiftTypeId,
-			shiftName: type?.name ?? "Shift",
-			start: shift.start,
-			end: shift.end,
-			isReserve: Boolean(type?.isReserve),
-			started: hasStarted(shift, zone, now),
-			status,
-			...answerFields(answerOf.get(id), records),
-			needsCover: status === "declined" && !type?.isReserve && !coverFor.has(id) && date >= today,
+			shift,
+			type: shiftTypes[shift.shiftTypeId],
+			answer,
+			overrider: employees[users[answer?.overrideBy]?.employeeId],
 			coverName: coverFor.has(id) ? nameOf(coverFor.get(id)) : null,
 			coveringName: coveredBy.has(id) ? nameOf(coveredBy.get(id)) : null,
-			vehicleId,
-			vanName: van?.name,
-			plate: van?.plate,
-			vanTrouble: van && van.status !== "active" && date >= today ? van.status : null,
-			lacksVan: lacksVan(member),
-			holdsIdleVan: Boolean(van) && status === "noResponse" && date >= today,
-			lostVehicleId: lostVan?.id,
-			lostVanName: lostVan?.name,
-			lostBecause: loss && (loss.releaseReason ?? lostVan?.status),
-			isDisplaced: Boolean(lostVan) && !vehicleId && isWorking(member),
-			pending: Boolean(answerOf.get(id)?.pending || assignmentOf.get(id)?.pending),
-		};
+			assignment: assignmentOf.get(id),
+			van: vehicles[member.vehicleId],
+			loss,
+			lostVan: vehicles[loss?.vehicleId],
+		});
 	});
-	return { date, today, zone, now, day, vehicles, rows, freeVanIds: freeVans(day) };
+	const byId = new Map(rows.map((row) => [row.id, row]));
+	return { date, today, zone, now, day, vehicles, rows, byId, freeVanIds: freeVans(day) };
 }
 
 export const rowOf = (board, employeeId) => board.byId.get(employeeId);

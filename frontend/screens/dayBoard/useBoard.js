@@ -2,25 +2,20 @@ import { useIsFocused } from "@react-navigation/native";
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { useCallback } from "react";
 import { shallowEqual, useSelector } from "react-redux";
-import {
-	selectOrganisation,
-	selectRecords,
-	selectTable,
-	selectToday,
-} from "../../store/selectors.js";
+import { selectOrganisation, selectTable, selectToday, selectView } from "../../store/selectors.js";
 import { useIsHeld, useOlder } from "../../store/useOlder.js";
 import { buildBoard } from "./board.js";
+import { createRowKeeper } from "./boardRow.js";
 
 const table = (kind) => (state) => selectTable(state, kind);
 
 const recordsOn = (date, kind) =>
 	createSelector(
-		(state) => selectRecords(state, kind),
-		(records) => records.filter((record) => record.date === date),
+		(state) => selectView(state, kind),
+		(view) => view.where("date", date),
 		{ memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 	);
 
-// A row keeps its identity until something in it changes, so that only changed rows render.
 function createBoardSelector(date) {
 	const inputs = Object.entries({
 		today: selectToday,
@@ -36,15 +31,8 @@ function createBoardSelector(date) {
 		shiftTypes: table("shiftTypes"),
 		usualVans: table("usualVans"),
 	});
-	let known = new Map();
-	const build = lruMemoize((records) => {
-		const board = buildBoard({ date, ...records });
-		const rows = board.rows.map((row) =>
-			shallowEqual(known.get(row.id), row) ? known.get(row.id) : row,
-		);
-		known = new Map(rows.map((row) => [row.id, row]));
-		return { ...board, rows, byId: known };
-	}, shallowEqual);
+	const rowFrom = createRowKeeper();
+	const build = lruMemoize((records) => buildBoard({ date, ...records }, rowFrom), shallowEqual);
 	return (state) => build(Object.fromEntries(inputs.map(([key, select]) => [key, select(state)])));
 }
 

@@ -9,6 +9,7 @@ import {
 	selectOrganisation,
 	selectRecords,
 	selectTable,
+	selectView,
 } from "../../store/selectors.js";
 import { rowCreated, rowPatched, rowPut, rowRemoved } from "../../store/writes.js";
 import { weekRange } from "../../utils/dates.js";
@@ -17,7 +18,7 @@ const DAY_KINDS = ["scheduleEntries", "rollCalls", "vanAssignments"];
 
 const idOf = (kind, { date, employeeId }) => dayRowId(kind, date, employeeId);
 const pathOf = ({ date, employeeId }) => `/schedule/${date}/${employeeId}`;
-const rowOf = (state, kind, cell) => selectTable(state, kind)[idOf(kind, cell)];
+const rowOf = (state, kind, cell) => selectView(state, kind).find(idOf(kind, cell));
 const nameOf = (state, { employeeId }) => selectTable(state, "employees")[employeeId].fullName;
 
 // What stands in one cell of the grid, { date, employeeId }, and what hangs on it.

@@ -1,26 +1,25 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { addDays } from "../../../rules/dates.js";
 import { sortNaturally } from "../../../rules/naturalOrder.js";
-import { selectRecords } from "../../store/selectors.js";
+import { selectRecords, selectView } from "../../store/selectors.js";
 
 export const EMPTY_WEEK = Array(7).fill(undefined);
 
 export const datesOfWeek = (weekStart) => EMPTY_WEEK.map((_, day) => addDays(weekStart, day));
 
-// One pass over the schedule serves every row: seven shifts by employee, and a count for each day.
+// One pass over the week serves every row: seven shifts by employee, and a count for each day.
 export const selectWeek = createSelector(
-	[(state) => selectRecords(state, "scheduleEntries"), (_, weekStart) => weekStart],
-	(shifts, weekStart) => {
-		const columns = new Map(datesOfWeek(weekStart).map((date, day) => [date, day]));
+	[(state) => selectView(state, "scheduleEntries"), (_, weekStart) => weekStart],
+	(schedule, weekStart) => {
 		const byEmployee = new Map();
-		const totals = EMPTY_WEEK.map(() => 0);
-		for (const shift of shifts) {
-			const day = columns.get(shift.date);
-			if (day === undefined) continue;
-			if (!byEmployee.has(shift.employeeId)) byEmployee.set(shift.employeeId, [...EMPTY_WEEK]);
-			byEmployee.get(shift.employeeId)[day] = shift;
-			totals[day] += 1;
-		}
+		const totals = datesOfWeek(weekStart).map((date, day) => {
+			const shifts = schedule.where("date", date);
+			for (const shift of shifts) {
+				if (!byEmployee.has(shift.employeeId)) byEmployee.set(shift.employeeId, [...EMPTY_WEEK]);
+				byEmployee.get(shift.employeeId)[day] = shift;
+			}
+			return shifts.length;
+		});
 		return { byEmployee, totals };
 	},
 	{ memoize: lruMemoize, argsMemoize: lruMemoize },

@@ -8,7 +8,7 @@ import { RecordList } from "../../components/RecordList.js";
 import { Txt } from "../../components/Txt.js";
 import { useStationTime } from "../../components/useStationTime.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
-import { useClient, useConnection, useOutbox } from "../../store/hooks.js";
+import { useClient, useConnection, useOutbox, useUnsentCount } from "../../store/hooks.js";
 import { space } from "../../theme/index.js";
 import { plural } from "../../utils/words.js";
 
@@ -75,7 +75,9 @@ function UnsentRow({ entry }) {
 }
 
 function Summary() {
-	const { live, waiting, refused } = useConnection();
+	const { live } = useConnection();
+	const waiting = useUnsentCount("waiting");
+	const refused = useUnsentCount("refused");
 	const sentences = [
 		refused > 0 && `The station does not have ${plural(refused, "change")} marked “Not saved”.`,
 		waiting > 0 &&
