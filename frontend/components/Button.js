@@ -1,9 +1,7 @@
-import { useState } from "react";
-import { ActivityIndicator, Animated, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { inkOf, radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../theme/index.js";
-import { isWeb } from "../utils/platform.js";
 import { Icon } from "./Icon.js";
-import { Touchable } from "./Touchable.js";
+import { Springy } from "./motion";
 import { Txt } from "./Txt.js";
 
 const INKS = { filled: "onFill", outlined: "text", destructive: "red", quiet: "blue" };
@@ -11,40 +9,28 @@ const INKS = { filled: "onFill", outlined: "text", destructive: "red", quiet: "b
 export function Button({ label, icon, variant = "filled", small, busy, onPress, style, ...rest }) {
 	const styles = useStyles();
 	const colors = usePalette();
-	const [scale] = useState(() => new Animated.Value(1));
-	const springTo = (toValue) =>
-		Animated.spring(scale, { toValue, speed: 40, useNativeDriver: !isWeb }).start();
 	const ink = INKS[variant];
 
 	return (
-		<Animated.View
-			style={[variant === "destructive" && styles.ground, style, { transform: [{ scale }] }]}
+		<Springy
+			frameStyle={[variant === "destructive" && styles.ground, style]}
+			label={label}
+			aria-busy={busy}
+			onPress={() => !busy && onPress()}
+			style={[styles.button, small && styles.small, styles[variant]]}
+			hoverStyle={styles[`${variant}Hover`]}
+			{...rest}
 		>
-			<Touchable
-				label={label}
-				aria-busy={busy}
-				onPress={() => !busy && onPress()}
-				onPressIn={() => springTo(0.96)}
-				onPressOut={() => springTo(1)}
-				style={[styles.button, small && styles.small, styles[variant]]}
-				hoverStyle={styles[`${variant}Hover`]}
-				{...rest}
-			>
-				<View style={[styles.content, busy && styles.hidden]}>
-					{icon && <Icon name={icon} tone={ink} size={18} />}
-					<Txt variant="strong" tone={ink} center style={styles.label}>
-						{label}
-					</Txt>
-				</View>
-				{busy && (
-					<ActivityIndicator
-						aria-hidden
-						color={inkOf(colors, ink)}
-						style={StyleSheet.absoluteFill}
-					/>
-				)}
-			</Touchable>
-		</Animated.View>
+			<View style={[styles.content, busy && styles.hidden]}>
+				{icon && <Icon name={icon} tone={ink} size={18} />}
+				<Txt variant="strong" tone={ink} center style={styles.label}>
+					{label}
+				</Txt>
+			</View>
+			{busy && (
+				<ActivityIndicator aria-hidden color={inkOf(colors, ink)} style={StyleSheet.absoluteFill} />
+			)}
+		</Springy>
 	);
 }
 

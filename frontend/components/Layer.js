@@ -1,6 +1,6 @@
 import { Modal } from "react-native";
 
-// Covers the whole window for as long as it is mounted. iOS has a twin.
+// Covers the whole window for as long as it is mounted. iOS and the web have twins.
 export function Layer(props) {
 	return <Modal statusBarTranslucent navigationBarTranslucent {...props} />;
 }

@@ -1,36 +1,15 @@
-import { useEffect, useState } from "react";
-import { Animated, View } from "react-native";
+import { View } from "react-native";
 import { radius, space, themedStyles } from "../theme/index.js";
-import { isWeb } from "../utils/platform.js";
+import { Pulsing } from "./motion";
 
 export function Placeholder({ rows = 4, height = 58 }) {
 	const styles = useStyles();
-	const [opacity] = useState(() => new Animated.Value(1));
-
-	useEffect(() => {
-		const fadeTo = (toValue) =>
-			Animated.timing(opacity, {
-				toValue,
-				duration: 700,
-				useNativeDriver: !isWeb,
-				isInteraction: false,
-			});
-		const pulse = Animated.loop(Animated.sequence([fadeTo(0.4), fadeTo(1)]));
-		pulse.start();
-		return () => pulse.stop();
-	}, [opacity]);
-
 	return (
-		<Animated.View
-			accessible
-			role="progressbar"
-			aria-label="Loading"
-			style={[styles.rows, { opacity }]}
-		>
+		<Pulsing accessible role="progressbar" aria-label="Loading" style={styles.rows}>
 			{Array.from({ length: rows }, (_, index) => (
 				<View key={index} style={[styles.block, { height }]} />
 			))}
-		</Animated.View>
+		</Pulsing>
 	);
 }
 

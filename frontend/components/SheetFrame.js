@@ -1,30 +1,25 @@
-import { useEffect, useState } from "react";
-import {
-	Animated,
-	KeyboardAvoidingView,
-	Pressable,
-	ScrollView,
-	StyleSheet,
-	View,
-} from "react-native";
+import { useDeferredValue } from "react";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, space, themedStyles, useIsWide } from "../theme/index.js";
-import { isWeb, scrollerProps } from "../utils/platform.js";
+import { scrollerProps } from "../utils/platform.js";
 import { IconButton } from "./IconButton.js";
 import { Layer } from "./Layer";
 import { Column, Row } from "./Layout.js";
+import { Rising } from "./motion";
 import { ToastOutlet } from "./ToastOutlet.js";
 import { Txt } from "./Txt.js";
+
+// Its height is fixed, so the sheet can start to rise a frame before its list is ready.
+function TallBody({ children }) {
+	const isReady = useDeferredValue(true, false);
+	return <Column grow>{isReady && children}</Column>;
+}
 
 export function SheetFrame({ title, caption, onClose, scroll = true, footer, overlay, children }) {
 	const styles = useStyles();
 	const isWide = useIsWide();
 	const insets = useSafeAreaInsets();
-	const [translateY] = useState(() => new Animated.Value(isWide ? space.md : 160));
-
-	useEffect(() => {
-		Animated.timing(translateY, { toValue: 0, duration: 160, useNativeDriver: !isWeb }).start();
-	}, [translateY]);
 
 	return (
 		<Layer transparent aria-label={title} onRequestClose={onClose}>
@@ -32,21 +27,26 @@ export function SheetFrame({ title, caption, onClose, scroll = true, footer, ove
 				behavior="padding"
 				style={[styles.stage, isWide && styles.stageWide, { paddingTop: insets.top + space.xl }]}
 			>
-				<Animated.View
+				<Rising
+					from={isWide ? "near" : "far"}
 					style={[
 						styles.sheet,
 						isWide && styles.sheetWide,
 						!scroll && styles.tall,
-						{ paddingBottom: insets.bottom + space.sm, transform: [{ translateY }] },
+						{ paddingBottom: insets.bottom + space.sm },
 					]}
 				>
 					{!isWide && <View style={styles.grabBar} />}
 					<Row style={styles.header}>
 						<Column grow gap="xxs">
-							<Txt variant="heading" level={2}>
+							<Txt variant="heading" level={2} numberOfLines={3}>
 								{title}
 							</Txt>
-							{Boolean(caption) && <Txt variant="caption">{caption}</Txt>}
+							{Boolean(caption) && (
+								<Txt variant="caption" maxFontSizeMultiplier={1.3}>
+									{caption}
+								</Txt>
+							)}
 						</Column>
 						<IconButton icon="close" label="Close" variant="quiet" onPress={onClose} />
 					</Row>
@@ -55,14 +55,14 @@ export function SheetFrame({ title, caption, onClose, scroll = true, footer, ove
 							{children}
 						</ScrollView>
 					) : (
-						<Column grow>{children}</Column>
+						<TallBody>{children}</TallBody>
 					)}
 					{footer && (
 						<Column gap="sm" style={styles.footer}>
 							{footer}
 						</Column>
 					)}
-				</Animated.View>
+				</Rising>
 				<Pressable
 					aria-hidden
 					tabIndex={-1}
@@ -96,7 +96,7 @@ const useStyles = themedStyles((colors) => ({
 		backgroundColor: colors.card,
 		overflow: "hidden",
 	},
-	sheetWide: { maxWidth: 500, maxHeight: "90%", borderRadius: radius.sheet },
+	sheetWide: { maxWidth: 500, maxHeight: "90%", paddingTop: space.sm, borderRadius: radius.sheet },
 	tall: { height: 680 },
 	grabBar: {
 		alignSelf: "center",

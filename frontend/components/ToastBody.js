@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { radius, space, themedStyles } from "../theme/index.js";
 import { Button } from "./Button.js";
@@ -5,7 +6,7 @@ import { Icon } from "./Icon.js";
 import { toneIcons } from "./Notice.js";
 import { Txt } from "./Txt.js";
 
-export function ToastBody({ message, tone, action, onHide }) {
+export const ToastBody = memo(function ToastBody({ message, tone, action, onHide }) {
 	const styles = useStyles();
 
 	function act() {
@@ -20,7 +21,7 @@ export function ToastBody({ message, tone, action, onHide }) {
 			{action && <Button small variant="quiet" label={action.label} onPress={act} />}
 		</View>
 	);
-}
+});
 
 const useStyles = themedStyles((colors) => ({
 	toast: {

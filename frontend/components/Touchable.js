@@ -9,6 +9,7 @@ export function Touchable({
 	label,
 	style,
 	hoverStyle,
+	pressedStyle,
 	onPress,
 	disabled,
 	...rest
@@ -33,7 +34,7 @@ export function Touchable({
 				styles.base,
 				style,
 				(hovered || pressed) && !disabled && (hoverStyle ?? styles.hover),
-				pressed && styles.pressed,
+				pressed && [styles.pressed, pressedStyle],
 				disabled && styles.disabled,
 			]}
 			{...rest}

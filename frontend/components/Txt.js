@@ -2,7 +2,7 @@ import { Text } from "react-native";
 import { inkOf, themedStyles, type } from "../theme/index.js";
 
 // These start large. Doubled, a title would break in the middle of a word.
-const MOST_GROWTH = { display: 1.3, title: 1.3, figure: 1.5, heading: 1.5 };
+const MOST_GROWTH = { display: 1.3, title: 1.3, figure: 1.6, heading: 1.8 };
 
 export function Txt({ variant = "body", tone, level, center, style, ...rest }) {
 	const styles = useStyles();

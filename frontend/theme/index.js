@@ -6,7 +6,9 @@ export { inkOf } from "./palettes.js";
 export { pageWidths, radius, space, TOUCH_TARGET, type } from "./scales.js";
 
 const WIDE_FROM = 900;
-const ROOMY_FROM = 700;
+const ROOMY_FROM = 740;
+
+export const SIDEBAR_WIDTH = 248;
 
 export const PaletteContext = createContext(palettes.light);
 
@@ -30,10 +32,10 @@ export function useRoomFor(width) {
 	return { flexGrow: 1, flexShrink: 1, flexBasis: width * useWindowDimensions().fontScale };
 }
 
-// Whether a row has room for columns: on a tablet or wider, unless the text is large.
+// Whether a row has room for columns: from a tablet's width beside any sidebar, unless the text is large.
 export function useIsRoomy() {
 	const { width, fontScale } = useWindowDimensions();
-	return width >= ROOMY_FROM * fontScale;
+	return width - (width >= WIDE_FROM ? SIDEBAR_WIDTH : 0) >= ROOMY_FROM * fontScale;
 }
 
 export function useIsWide() {

@@ -6,6 +6,14 @@ export const TOUCH_TARGET = 44;
 
 export const pageWidths = { narrow: 640, regular: 1040, full: "100%" };
 
+export const motion = {
+	pressedScale: 0.96,
+	rise: { near: 12, far: 160 },
+	riseMs: 160,
+	faintest: 0.4,
+	pulseMs: 700,
+};
+
 export const type = {
 	display: { fontSize: 34, lineHeight: 40, fontWeight: "800", letterSpacing: -0.8 },
 	title: { fontSize: 26, lineHeight: 32, fontWeight: "800", letterSpacing: -0.5 },

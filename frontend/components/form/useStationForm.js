@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { usePreventRemove, useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
+import { startTransition, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useConfirm } from "../../context/ConfirmContext.js";
 import { useUnloadWarning } from "../useUnloadWarning.js";
@@ -40,13 +40,14 @@ export function useStationForm({ schema, defaults, onSubmit, guard = true }) {
 	const navigation = useNavigation();
 	const confirm = useConfirm();
 	const saving = useRef(false);
+	const [busy, setBusy] = useState(false);
 	const shownFields = useRef(new Set());
 	const form = useForm({
 		resolver: zodResolver(schema, { error: plainMessage }),
 		defaultValues: defaults,
 		mode: "onTouched",
 	});
-	const { isDirty, isSubmitting, submitCount, errors } = form.formState;
+	const { isDirty, submitCount, errors } = form.formState;
 	const hasUnsaved = guard && isDirty;
 
 	const mayLeave = async () => !hasUnsaved || confirm(DISCARD_QUESTION);
@@ -79,6 +80,8 @@ export function useStationForm({ schema, defaults, onSubmit, guard = true }) {
 	async function submit() {
 		if (saving.current) return;
 		saving.current = true;
+		// A save to the outbox ends at once, and should not wait for a spinner to be drawn.
+		startTransition(() => setBusy(true));
 		let saved = false;
 		try {
 			await form.handleSubmit(async (values) => {
@@ -87,6 +90,7 @@ export function useStationForm({ schema, defaults, onSubmit, guard = true }) {
 			if (saved) form.reset(form.getValues());
 		} finally {
 			saving.current = false;
+			setBusy(false);
 		}
 	}
 
@@ -107,7 +111,7 @@ export function useStationForm({ schema, defaults, onSubmit, guard = true }) {
 		submit,
 		mayLeave,
 		showField,
-		busy: isSubmitting,
+		busy,
 		hasFaultOutOfSight: submitCount > 0 && hasFaultyChoice,
 		error: errors.root?.refusal?.message,
 	};

@@ -1,5 +1,3 @@
-import { useDeferredValue } from "react";
-import { StyleSheet, View } from "react-native";
 import { mayOverride } from "../../../rules/abilities.js";
 import { isWorking } from "../../../rules/vans.js";
 import { Button } from "../../components/Button.js";
@@ -74,8 +72,6 @@ function VanAndPhone({ row }) {
 export function DriverSheet({ subject: row, onClose }) {
 	const openSheet = useOpenSheet();
 	const overrides = mayOverride(useViewer()?.role, useOrganisation());
-	// The answer shows in the first frame, and the rest fills its space while the sheet slides in.
-	const isSettled = useDeferredValue(true, false);
 	const source = answerSource(row);
 	const notes = notesOf(row).filter(({ text }) => text !== source);
 
@@ -98,13 +94,7 @@ export function DriverSheet({ subject: row, onClose }) {
 				)}
 			</Section>
 			{row.needsCover && <Button label="Find cover" onPress={() => openSheet("cover", row)} />}
-			{isSettled ? (
-				<VanAndPhone row={row} />
-			) : (
-				<View style={isWorking(row) ? styles.twoSections : styles.oneSection} />
-			)}
+			<VanAndPhone row={row} />
 		</Sheet>
 	);
 }
-
-const styles = StyleSheet.create({ oneSection: { height: 68 }, twoSections: { height: 152 } });

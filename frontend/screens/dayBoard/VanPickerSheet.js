@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Column, Row } from "../../components/Layout.js";
@@ -64,9 +64,7 @@ export function VanPickerSheet({ board, subject: row, onClose }) {
 	const incidents = useOpenIncidents();
 	const [query, setQuery] = useState("");
 	const [refusal, setRefusal] = useState(null);
-	// The sheet shows first, and its rows a moment later.
-	const isListed = useDeferredValue(true, false);
-	const choices = (isListed ? vanChoices(board, row) : []).filter(
+	const choices = vanChoices(board, row).filter(
 		({ van, holder }) => !query || matchesQuery(query, van.name, van.plate, holder?.name),
 	);
 
@@ -117,32 +115,26 @@ export function VanPickerSheet({ board, subject: row, onClose }) {
 			}
 		>
 			<SearchBox label="Search vans" value={query} onChange={setQuery} style={styles.inset} />
-			<Column grow>
-				{isListed && (
-					<FlatList
-						{...scrollerProps}
-						data={choices}
-						initialNumToRender={9}
-						maxToRenderPerBatch={5}
-						windowSize={3}
-						renderItem={({ item }) => (
-							<VanChoice
-								choice={item}
-								incidents={incidents[item.id]}
-								onChoose={choose}
-								onSwap={trade}
-							/>
-						)}
-						ListEmptyComponent={
-							<Txt tone="quiet" center style={styles.nothing}>
-								{query
-									? `No van matches “${query}”.`
-									: "There are no vans yet. Add them under Fleet."}
-							</Txt>
-						}
+			<FlatList
+				{...scrollerProps}
+				data={choices}
+				initialNumToRender={9}
+				maxToRenderPerBatch={5}
+				windowSize={3}
+				renderItem={({ item }) => (
+					<VanChoice
+						choice={item}
+						incidents={incidents[item.id]}
+						onChoose={choose}
+						onSwap={trade}
 					/>
 				)}
-			</Column>
+				ListEmptyComponent={
+					<Txt tone="quiet" center style={styles.nothing}>
+						{query ? `No van matches “${query}”.` : "There are no vans yet. Add them under Fleet."}
+					</Txt>
+				}
+			/>
 			{refusal && (
 				<Column style={styles.inset}>
 					<Notice tone="red" text={refusal} />
