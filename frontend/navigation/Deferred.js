@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 
 const modules = new WeakMap();
 
@@ -18,8 +18,12 @@ export function Deferred({ load, exportName, fallback = null, ...props }) {
 		);
 	}, [load, module]);
 
+	// The menu or the header answers the tap at once, and the screen is drawn in short tasks.
+	const isReady = useDeferredValue(Boolean(module), false);
+	const [wasLoaded] = useState(Boolean(module));
+
 	if (error) throw error;
-	if (!module) return fallback;
+	if (!isReady) return wasLoaded ? null : fallback;
 	const Loaded = module[exportName];
 	if (!Loaded) throw new Error(`The module has no export named ${exportName}`);
 	return <Loaded {...props} />;

@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Placeholder } from "../components/Placeholder.js";
 import { space } from "../theme/index.js";
@@ -12,7 +13,8 @@ function Shown({ children }) {
 	return <View style={[styles.fill, isHidden && styles.hidden]}>{children}</View>;
 }
 
-export function ScreenHost({ screen, route, navigation }) {
+// A navigator renders all of its mounted screens whenever any route changes.
+export const ScreenHost = memo(function ScreenHost({ screen, route, navigation }) {
 	return (
 		<Shown>
 			<CrashBoundary>
@@ -30,7 +32,7 @@ export function ScreenHost({ screen, route, navigation }) {
 			</CrashBoundary>
 		</Shown>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },

@@ -1,5 +1,5 @@
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
-import { useContext } from "react";
+import { memo, useContext } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BrandMark } from "../components/BrandMark.js";
@@ -8,7 +8,7 @@ import { Icon } from "../components/Icon.js";
 import { Column, Row } from "../components/Layout.js";
 import { Txt } from "../components/Txt.js";
 import { useOrganisation, useRecord, useViewer } from "../store/hooks.js";
-import { radius, space, themedStyles, TOUCH_TARGET } from "../theme/index.js";
+import { radius, SIDEBAR_WIDTH, space, themedStyles, TOUCH_TARGET } from "../theme/index.js";
 import { roleLabels } from "../utils/words.js";
 import { MenuContext } from "./MenuContext.js";
 import { MenuLink, useMenuBadge } from "./MenuLink.js";
@@ -23,7 +23,7 @@ function currentEntry({ entries, inner }, state) {
 	return entries.find((screen) => screen.area === area) ?? beneath;
 }
 
-function Entry({ screen, current, navigation }) {
+const Entry = memo(function Entry({ screen, current, navigation }) {
 	const styles = useStyles();
 	const badge = useMenuBadge(screen);
 	const { icon, label } = screen.menu;
@@ -44,16 +44,15 @@ function Entry({ screen, current, navigation }) {
 			<CountBadge count={badge} />
 		</MenuLink>
 	);
-}
+});
 
-export function Sidebar({ state, navigation }) {
+const Menu = memo(function Menu({ current, navigation }) {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
 	const plan = useContext(MenuContext);
 	const viewer = useViewer();
 	const organisation = useOrganisation();
 	const name = useRecord("employees", viewer?.employeeId)?.fullName;
-	const current = currentEntry(plan, state);
 	const groups = groupEntries(plan.entries);
 	const entryOf = (screen) => (
 		<Entry key={screen.name} screen={screen} current={screen === current} navigation={navigation} />
@@ -68,11 +67,11 @@ export function Sidebar({ state, navigation }) {
 			<Row gap="md" style={styles.brand}>
 				<BrandMark size={36} />
 				<View style={styles.label}>
-					<Txt variant="strong" numberOfLines={1}>
+					<Txt variant="strong" numberOfLines={2}>
 						{organisation?.name ?? "Station Ops"}
 					</Txt>
 					<Txt variant="caption" numberOfLines={1}>
-						{[name, roleLabels[viewer?.role]].filter(Boolean).join(" · ")}
+						{[roleLabels[viewer?.role], name].filter(Boolean).join(" · ")}
 					</Txt>
 				</View>
 			</Row>
@@ -89,11 +88,15 @@ export function Sidebar({ state, navigation }) {
 			<View style={styles.pinned}>{groups.at(-1).screens.map(entryOf)}</View>
 		</View>
 	);
+});
+
+export function Sidebar({ state, navigation }) {
+	return <Menu current={currentEntry(useContext(MenuContext), state)} navigation={navigation} />;
 }
 
 const useStyles = themedStyles((colors) => ({
 	sidebar: {
-		width: 248,
+		width: SIDEBAR_WIDTH,
 		borderRightWidth: 1,
 		borderColor: colors.hairline,
 		backgroundColor: colors.card,

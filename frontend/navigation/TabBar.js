@@ -24,7 +24,7 @@ function Tab({ screen, current, navigation }) {
 				variant="small"
 				tone={tone}
 				numberOfLines={1}
-				maxFontSizeMultiplier={1.2}
+				allowFontScaling={false}
 				style={styles.label}
 			>
 				{label}
