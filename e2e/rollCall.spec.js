@@ -150,3 +150,18 @@ test("a day beyond what the device holds is read from the server, and survives a
 	await desk.getByRole("button", { name: "Tomorrow", exact: true }).click();
 	await expect(desk.getByText("No one is scheduled tomorrow")).toBeVisible();
 });
+
+test("quick steps through the days all count, and the address follows", async ({
+	station,
+	openDevice,
+}) => {
+	await scheduledDriver(station, "2027-01-18");
+	const desk = await openBoard(openDevice, "roll-call", { as: station.owner });
+	await desk.getByRole("button", { name: "Next day" }).click({ clickCount: 3 });
+
+	await expect(desk).toHaveURL(/date=2027-01-18$/);
+	await expect(crewRow(desk, "Ana Diaz")).toBeVisible();
+	await desk.getByRole("button", { name: "Tomorrow", exact: true }).click();
+	await expect(desk).toHaveURL(/roll-call$/);
+	await expect(crewRow(desk, "Ana Diaz")).toBeHidden();
+});

@@ -1,4 +1,4 @@
-import { memo, useContext, useDeferredValue } from "react";
+import { memo, useContext } from "react";
 import { StyleSheet } from "react-native";
 import { IconButton } from "../../components/IconButton.js";
 import { Row } from "../../components/Layout.js";
@@ -38,9 +38,6 @@ const Tools = memo(function Tools({ date, isStaff, query, onQuery, isSorted, onS
 export function BoardHeader() {
 	const view = useContext(ViewContext);
 	const { board } = view;
-	// The row under the finger changes first, and the figures follow a frame later.
-	const earlier = useDeferredValue(board);
-	const counted = earlier.date === board.date && earlier.rows.length > 0 ? earlier : board;
 	const isStaff = useAbilities()("rollCall.run");
 	return (
 		<>
@@ -48,7 +45,7 @@ export function BoardHeader() {
 			{view.lead}
 			{view.isWhole && (
 				<>
-					<ReadySummary board={counted} filter={view.filter} onChoose={view.chooseFilter} />
+					<ReadySummary board={board} filter={view.filter} onChoose={view.chooseFilter} />
 					<Tools
 						date={board.date}
 						isStaff={isStaff}

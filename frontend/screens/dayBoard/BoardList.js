@@ -3,15 +3,17 @@ import { RecordList } from "../../components/RecordList.js";
 import { BoardHeader } from "./BoardHeader.js";
 import { NothingListed } from "./NothingListed.js";
 import { SpareVanRow } from "./SpareVanRow.js";
-import { ViewContext } from "./ViewContext.js";
+import { usePacedRow } from "./usePacedBoard.js";
+import { PacedContext } from "./ViewContext.js";
 
 const HEADER = <BoardHeader />;
 const itself = (id) => id;
 
 // `id` is a person's, or a free van's.
 function Entry({ id, renderRow }) {
-	const { board } = useContext(ViewContext);
-	const row = board.byId.get(id);
+	const paced = useContext(PacedContext);
+	const { board } = paced;
+	const row = usePacedRow(paced, id);
 	const person = useMemo(() => row && renderRow(row), [row, renderRow]);
 	return person ?? <SpareVanRow van={board.vehicles[id]} date={board.date} />;
 }

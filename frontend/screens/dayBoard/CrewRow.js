@@ -3,6 +3,7 @@ import { SyncMark } from "../../components/SyncMark.js";
 import { Touchable } from "../../components/Touchable.js";
 import { Txt } from "../../components/Txt.js";
 import { space, themedStyles, TOUCH_TARGET, useIsRoomy, useRoomFor } from "../../theme/index.js";
+import { timeRange } from "../../utils/dates.js";
 import { AnswerChip, Notes, VanChip } from "./RowParts.js";
 import { ANSWER_LOOKS, shiftText } from "./wording.js";
 
@@ -19,6 +20,8 @@ export function CrewRow({ row, notes, hint, onPress, actions }) {
 	const styles = useStyles();
 	const isRoomy = useIsRoomy();
 	const room = useRoomFor(120);
+	// The time comes first, so that a long shift name is what gets cut.
+	const hours = `${timeRange(row.start, row.end)} ${row.shiftName}`;
 	const unsent = row.pending && <SyncMark row={row} compact />;
 	const name = (
 		<Txt variant="strong" numberOfLines={1}>
@@ -40,7 +43,7 @@ export function CrewRow({ row, notes, hint, onPress, actions }) {
 							<Notes notes={notes} numberOfLines={1} />
 						</View>
 						<Txt variant="caption" numberOfLines={2} style={styles.shift}>
-							{shiftText(row)}
+							{hours}
 						</Txt>
 						<View style={[styles.cell, styles.answer]}>
 							<AnswerChip status={row.status} />
@@ -53,7 +56,7 @@ export function CrewRow({ row, notes, hint, onPress, actions }) {
 				) : (
 					<>
 						{name}
-						<Notes notes={[...notes, { text: shiftText(row), tone: "quiet" }]} numberOfLines={1} />
+						<Notes notes={[...notes, { text: hours, tone: "quiet" }]} numberOfLines={1} />
 						<View style={styles.chips}>
 							<AnswerChip status={row.status} />
 							<VanChip row={row} />

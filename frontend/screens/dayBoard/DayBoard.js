@@ -7,7 +7,7 @@ import { createArrangement } from "./arrangement.js";
 import { BoardList } from "./BoardList.js";
 import { useDayLoad } from "./useBoard.js";
 import { usePacedBoard } from "./usePacedBoard.js";
-import { ViewContext } from "./ViewContext.js";
+import { PacedContext, ViewContext } from "./ViewContext.js";
 
 // Keeps a list's identity while it holds the same ids.
 function useSameIds(ids) {
@@ -26,7 +26,8 @@ function useArrangement(board, filter, priorities, occasion) {
 
 export function DayBoard(props) {
 	const { date, filter, onFilter, priorities, renderRow, footer } = props;
-	const { board, visit } = usePacedBoard(date);
+	const paced = usePacedBoard(date);
+	const { board, visit } = paced;
 	const { loading, error, retry } = useDayLoad(board.date);
 	const [query, setQuery] = useState("");
 	const [sorts, setSorts] = useState(0);
@@ -68,14 +69,16 @@ export function DayBoard(props) {
 	};
 	return (
 		<ViewContext value={view}>
-			<BoardList
-				ids={shownIds}
-				renderRow={renderRow}
-				loading={loading}
-				error={error}
-				onRetry={error ? retry : undefined}
-				onRefresh={sortAgain}
-			/>
+			<PacedContext value={paced}>
+				<BoardList
+					ids={shownIds}
+					renderRow={renderRow}
+					loading={loading}
+					error={error}
+					onRetry={error ? retry : undefined}
+					onRefresh={sortAgain}
+				/>
+			</PacedContext>
 			{isWhole && footer}
 		</ViewContext>
 	);

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Icon } from "../../components/Icon.js";
 import { IconTile } from "../../components/IconTile.js";
 import { Column, Row } from "../../components/Layout.js";
@@ -22,11 +22,16 @@ const FIGURES = {
 const ANSWER_FIGURES = ["all", "confirmed", "pending", "declined", "noResponse"];
 const VAN_FIGURES = ["withoutVan", "free", "short"];
 const ONLY_IF_ANY = ["noResponse", "short"];
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+// One line keeps the summary's height steady, but large text needs more to be read whole.
+function useFitted() {
+	return { numberOfLines: useWindowDimensions().fontScale > 1 ? 2 : 1, maxFontSizeMultiplier: 1.3 };
+}
 
 // With `selected` it is one of a set of filters; without, it leads to another screen.
 const Figure = memo(function Figure({ name, count, selected, onChoose }) {
 	const styles = useStyles();
+	const fitted = useFitted();
 	const { label, icon, tone } = FIGURES[name];
 	const ink = count > 0 ? tone : "quiet";
 	return (
@@ -43,7 +48,7 @@ const Figure = memo(function Figure({ name, count, selected, onChoose }) {
 					{count}
 				</Txt>
 			</Row>
-			<Txt variant="small" tone="quiet" center {...ONE_LINE}>
+			<Txt variant="small" tone="quiet" center {...fitted}>
 				{label}
 			</Txt>
 		</Touchable>
@@ -93,6 +98,7 @@ function Progress({ summary }) {
 export const ReadySummary = memo(function ReadySummary({ board, filter, onChoose }) {
 	const styles = useStyles();
 	const isRoomy = useIsRoomy();
+	const fitted = useFitted();
 	const isStaff = useAbilities()("rollCall.run");
 	const summary = summaryOf(board);
 	const { icon, tone, title, detail } = headlineOf(board, summary, isStaff);
@@ -112,10 +118,10 @@ export const ReadySummary = memo(function ReadySummary({ board, filter, onChoose
 			<Row gap="md" style={styles.headline}>
 				<IconTile icon={icon} tone={tone} />
 				<Column grow gap="none">
-					<Txt variant="heading" {...ONE_LINE}>
+					<Txt variant="heading" {...fitted}>
 						{title}
 					</Txt>
-					<Txt variant="caption" tone={tone === "red" ? "red" : "quiet"} {...ONE_LINE}>
+					<Txt variant="caption" tone={tone === "red" ? "red" : "quiet"} {...fitted}>
 						{detail}
 					</Txt>
 				</Column>

@@ -47,7 +47,7 @@ function Summary({ van, incidents, onChangeStatus }) {
 			{van.status !== "active" && Boolean(van.statusReason) && <Txt>{van.statusReason}</Txt>}
 			<Column gap="xxs">
 				<Txt variant="strong" selectable>
-					{[van.plate, van.type].filter(Boolean).join(" · ")}
+					{[van.name, van.plate, van.type].filter(Boolean).join(" · ")}
 				</Txt>
 				{Boolean(van.vin) && (
 					<Txt variant="caption" selectable>

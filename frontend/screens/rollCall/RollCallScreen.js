@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { dayRowId } from "../../../rules/ids.js";
 import { TopPage } from "../../components/TopPage.js";
 import { useAbilities, useRecord, useViewer } from "../../store/hooks.js";
@@ -17,7 +17,8 @@ const FOR_DRIVERS = { renderRow: (row) => <ColleagueRow row={row} /> };
 
 export function RollCallScreen(props) {
 	const view = useBoardParams(props);
-	const { date } = view;
+	// The day's name answers a step at once, and what belongs to that day follows.
+	const date = useDeferredValue(view.date);
 	const isStaff = useAbilities()("rollCall.run");
 	const ownShift = useRecord(
 		"scheduleEntries",
@@ -28,7 +29,7 @@ export function RollCallScreen(props) {
 	const lead = useMemo(() => answers && <AnswerCard date={date} />, [answers, date]);
 
 	return (
-		<TopPage title="Roll Call" caption={longDate(date)} width="full" scroll={false}>
+		<TopPage title="Roll Call" caption={longDate(view.date)} width="full" scroll={false}>
 			<BoardSheets>
 				<WithDayChat date={date}>
 					<DayBoard {...view} {...(isStaff ? FOR_STAFF : FOR_DRIVERS)} lead={lead} />

@@ -36,10 +36,10 @@ function DayRow({ date, known, navigation }) {
 		<ListRow
 			leading={
 				<View style={[styles.date, date === today && styles.today]}>
-					<Txt variant="small" tone={tone}>
+					<Txt variant="small" tone={tone} maxFontSizeMultiplier={1.2}>
 						{weekday(date)}
 					</Txt>
-					<Txt variant="strong" tone={tone}>
+					<Txt variant="strong" tone={tone} maxFontSizeMultiplier={1.2}>
 						{Number(date.slice(8))}
 					</Txt>
 				</View>

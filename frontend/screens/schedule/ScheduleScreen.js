@@ -9,7 +9,7 @@ import { Notice } from "../../components/Notice.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { TopPage } from "../../components/TopPage.js";
 import { WhenLoaded } from "../../components/WhenLoaded.js";
-import { space, useIsWide } from "../../theme/index.js";
+import { space, useIsWide, useRoomFor } from "../../theme/index.js";
 import { matchesQuery } from "../../utils/words.js";
 import { QuickFill } from "./QuickFill.js";
 import { useShiftTypes } from "./shiftLooks.js";
@@ -73,6 +73,7 @@ function Roster({ query, navigation, ...grid }) {
 
 export function ScheduleScreen({ route, navigation }) {
 	const isWide = useIsWide();
+	const searchRoom = useRoomFor(140);
 	const chosen = useChosenWeek({ route, navigation });
 	const week = useWeekDays(chosen.weekStart);
 	const copy = useWeekCopy(chosen.weekStart, week);
@@ -103,13 +104,8 @@ export function ScheduleScreen({ route, navigation }) {
 			<Column gap="sm" style={styles.padded}>
 				<View style={[styles.controls, isWide && styles.controlsWide]}>
 					<WeekPicker {...chosen} style={isWide && styles.grow} />
-					<Row style={isWide && styles.grow}>
-						<SearchBox
-							label="Find a driver"
-							value={query}
-							onChange={setQuery}
-							style={styles.grow}
-						/>
+					<Row wrap style={isWide && styles.grow}>
+						<SearchBox label="Find a driver" value={query} onChange={setQuery} style={searchRoom} />
 						<QuickFill types={types} current={quickType} onChange={setQuickId} />
 					</Row>
 				</View>

@@ -2,12 +2,13 @@ import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon.js";
 import { Touchable } from "../../components/Touchable.js";
 import { Txt } from "../../components/Txt.js";
-import { radius, space } from "../../theme/index.js";
+import { radius, space, useRoomFor } from "../../theme/index.js";
 import { useTints } from "../../theme/tints.js";
 import { timeRange } from "../../utils/dates.js";
 
 export function ShiftChoice({ type: { name, start, end, tone }, current, onPress }) {
 	const tints = useTints();
+	const nameRoom = useRoomFor(120);
 	return (
 		<Touchable
 			label={`${name} ${timeRange(start, end)}`}
@@ -15,7 +16,7 @@ export function ShiftChoice({ type: { name, start, end, tone }, current, onPress
 			onPress={onPress}
 			style={[styles.choice, tints[tone]]}
 		>
-			<Txt variant="strong" tone={tone} style={styles.name}>
+			<Txt variant="strong" tone={tone} style={[nameRoom, styles.name]}>
 				{name}
 			</Txt>
 			{current && <Icon name="checkmark-circle" tone={tone} />}
@@ -27,12 +28,15 @@ export function ShiftChoice({ type: { name, start, end, tone }, current, onPress
 const styles = StyleSheet.create({
 	choice: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "center",
 		gap: space.sm,
 		minHeight: 48,
 		paddingHorizontal: space.lg,
+		paddingVertical: space.sm,
+		alignContent: "center",
 		borderRadius: radius.field,
 		borderWidth: 1,
 	},
-	name: { flex: 1 },
+	name: { minWidth: 0 },
 });

@@ -81,6 +81,7 @@ const PersonRow = memo(function PersonRow({ person, days, types, isWide, isRoomy
 					variant="caption"
 					tone={standing ? "amber" : "quiet"}
 					numberOfLines={1}
+					maxFontSizeMultiplier={1.2}
 					style={styles.count}
 				>
 					{[standing, role, count].filter(Boolean).join(" · ")}
@@ -102,8 +103,8 @@ const PersonRow = memo(function PersonRow({ person, days, types, isWide, isRoomy
 
 export const WeekGrid = memo(function WeekGrid({ people, days, types, onPress }) {
 	const styles = useStyles();
-	const isWide = useIsWide();
 	const isRoomy = useIsRoomy();
+	const isWide = useIsWide() && isRoomy;
 	const refreshControl = usePullToRefresh();
 	const renderItem = useCallback(
 		({ item }) => <PersonRow person={item} {...{ days, types, isWide, isRoomy, onPress }} />,

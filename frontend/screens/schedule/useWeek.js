@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import { addDays, weekStartOf } from "../../../rules/dates.js";
 import { withinReach } from "../../../rules/reach.js";
 import { date } from "../../../rules/schemas/fields.js";
+import { useQuickParams } from "../../navigation/useQuickParams.js";
 import { useOrganisation, useToday } from "../../store/hooks.js";
 import { selectMirrored } from "../../store/selectors.js";
 import { useOlder } from "../../store/useOlder.js";
@@ -11,14 +12,15 @@ import { datesOfWeek } from "./weekTable.js";
 const dateSchema = date();
 
 // The week in a screen's address, or else this one.
-export function useChosenWeek({ route, navigation }) {
+export function useChosenWeek(screen) {
+	const [params, setParams] = useQuickParams(screen);
 	const { weekStartsOn } = useOrganisation();
 	const today = useToday();
-	const asked = dateSchema.safeParse(route.params?.week).data;
+	const asked = dateSchema.safeParse(params.week).data;
 	return {
 		weekStart: weekStartOf(asked ?? today, weekStartsOn),
 		thisWeek: weekStartOf(today, weekStartsOn),
-		chooseWeek: (day) => navigation.setParams({ week: weekStartOf(day, weekStartsOn) }),
+		chooseWeek: (day) => setParams({ week: weekStartOf(day, weekStartsOn) }),
 	};
 }
 

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { TopPage } from "../../components/TopPage.js";
 import { longDate } from "../../utils/dates.js";
 import { VANS_FIRST } from "../dayBoard/arrangement.js";
@@ -13,15 +14,17 @@ const renderRow = (row) => <AssignmentRow row={row} />;
 
 export function VansScreen(props) {
 	const view = useBoardParams(props);
+	// The day's name answers a step at once, and what belongs to that day follows.
+	const date = useDeferredValue(view.date);
 	return (
 		<TopPage title="Vans" caption={longDate(view.date)} width="full" scroll={false}>
 			<BoardSheets>
-				<SidePane width={300} beside={<Yard date={view.date} />}>
+				<SidePane width={300} beside={<Yard date={date} />}>
 					<DayBoard
 						{...view}
 						priorities={VANS_FIRST}
 						renderRow={renderRow}
-						footer={<FillBar key={view.date} date={view.date} />}
+						footer={<FillBar key={date} date={date} />}
 					/>
 				</SidePane>
 			</BoardSheets>
