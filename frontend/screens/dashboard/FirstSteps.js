@@ -30,8 +30,8 @@ const STEPS = [
 		icon: "calendar",
 		screen: "Schedule",
 		isDone: (records) =>
-			records("scheduleEntries").length > 0 ||
-			typeof records("dashboards")[0]?.scheduledToday === "number",
+			typeof records("dashboards")[0]?.scheduledToday === "number" ||
+			records("scheduleEntries").length > 0,
 	},
 	{
 		title: "Invite your team",
