@@ -9,7 +9,7 @@ const WAYS = [
 ];
 
 // The number alone: a dialler would run an extension's digits on to it.
-export const dialable = (phone) => phone?.match(/\+?[\d(][\d\s().-]*/)?.[0].replace(/[^\d+]/g, "");
+const dialable = (phone) => phone?.match(/\+?[\d(][\d\s().-]*/)?.[0].replace(/[^\d+]/g, "");
 
 export function ContactLinks({ name, phone, variant = "quiet" }) {
 	const notify = useNotify();

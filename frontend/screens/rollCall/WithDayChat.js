@@ -4,13 +4,12 @@ import { threadIdOf } from "../../../rules/ids.js";
 import { CountBadge } from "../../components/CountBadge.js";
 import { Icon } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
-import { Panel } from "../../components/Panel.js";
-import { Txt } from "../../components/Txt.js";
 import { useViewer } from "../../store/hooks.js";
-import { space, themedStyles } from "../../theme/index.js";
+import { themedStyles } from "../../theme/index.js";
 import { shortDate } from "../../utils/dates.js";
 import { ChatPanel } from "../chat/ChatPanel.js";
 import { useUnreadCount } from "../chat/useUnread.js";
+import { PaneCard } from "../dayBoard/PaneCard.js";
 import { SidePane } from "../dayBoard/SidePane.js";
 
 const titleOf = (date) => `Chat for ${shortDate(date)}`;
@@ -18,14 +17,10 @@ const titleOf = (date) => `Chat for ${shortDate(date)}`;
 const threadOf = (date) => ({ kind: "rollCall", date });
 
 const ChatBeside = memo(function ChatBeside({ date }) {
-	const styles = useStyles();
 	return (
-		<Panel flush style={styles.fill}>
-			<Txt variant="strong" level={2} style={styles.heading}>
-				{titleOf(date)}
-			</Txt>
+		<PaneCard title={titleOf(date)}>
 			<ChatPanel thread={threadOf(date)} />
-		</Panel>
+		</PaneCard>
 	);
 });
 
@@ -63,13 +58,6 @@ export function WithDayChat({ date, children }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-	fill: { flex: 1 },
-	heading: {
-		paddingHorizontal: space.lg,
-		paddingVertical: space.md,
-		borderBottomWidth: 1,
-		borderColor: colors.hairline,
-	},
 	dock: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
 	open: { flex: 3 },
 }));

@@ -1,12 +1,12 @@
 import { memo, useCallback, useDeferredValue } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import { sortNaturally } from "../../../rules/naturalOrder.js";
-import { Panel } from "../../components/Panel.js";
 import { Txt } from "../../components/Txt.js";
 import { useRecords } from "../../store/hooks.js";
-import { space, themedStyles } from "../../theme/index.js";
+import { space } from "../../theme/index.js";
 import { scrollerProps } from "../../utils/platform.js";
+import { PaneCard } from "../dayBoard/PaneCard.js";
 import { SpareVanRow } from "../dayBoard/SpareVanRow.js";
 import { selectBoard } from "../dayBoard/useBoard.js";
 
@@ -34,17 +34,10 @@ const countsOf = (vans) =>
 		.join(" · ");
 
 const YardList = memo(function YardList({ vans, date, hasFleet }) {
-	const styles = useStyles();
 	const renderItem = useCallback(({ item }) => <SpareVanRow van={item} date={date} />, [date]);
 
 	return (
-		<Panel flush role="region" aria-label="Left in the yard" style={styles.fill}>
-			<View style={styles.heading}>
-				<Txt variant="strong" level={2}>
-					Left in the yard
-				</Txt>
-				<Txt variant="caption">{countsOf(vans)}</Txt>
-			</View>
+		<PaneCard title="Left in the yard" caption={countsOf(vans)}>
 			<FlatList
 				{...scrollerProps}
 				data={vans}
@@ -58,7 +51,7 @@ const YardList = memo(function YardList({ vans, date, hasFleet }) {
 					</Txt>
 				}
 			/>
-		</Panel>
+		</PaneCard>
 	);
 });
 
@@ -69,13 +62,4 @@ export const Yard = memo(function Yard({ date }) {
 	return <YardList vans={useDeferredValue(vans)} date={date} hasFleet={hasFleet} />;
 });
 
-const useStyles = themedStyles((colors) => ({
-	fill: { flex: 1 },
-	heading: {
-		paddingHorizontal: space.lg,
-		paddingVertical: space.md,
-		borderBottomWidth: 1,
-		borderColor: colors.hairline,
-	},
-	nothing: { padding: space.xxl },
-}));
+const styles = StyleSheet.create({ nothing: { padding: space.xxl } });
