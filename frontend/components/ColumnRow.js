@@ -4,7 +4,7 @@ import { Row } from "./Layout.js";
 import { ListRow } from "./ListRow.js";
 import { Txt } from "./Txt.js";
 
-// A row of a long list, whose two `columns` of text line up where there is room.
+// A row of a long list, whose one or two `columns` of text line up where there is room.
 // Where there is not, `narrow` gives the props that say the same in less width.
 export function ColumnRow({ columns = [], narrow, trailing, ...rest }) {
 	if (!useIsRoomy()) return <ListRow trailing={trailing} {...rest} {...narrow} />;

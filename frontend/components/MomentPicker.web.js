@@ -53,6 +53,7 @@ export function MomentPicker({
 
 const useStyles = themedStyles(() => ({
 	bare: {
+		boxSizing: "border-box",
 		borderWidth: 0,
 		backgroundColor: "transparent",
 		fontFamily: "System",

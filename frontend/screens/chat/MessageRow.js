@@ -62,8 +62,8 @@ function OtherMessage({ message, sender, time, opensRun }) {
 			<View style={styles.gutter}>{opensRun && <Avatar name={sender} size={AVATAR} />}</View>
 			<Column grow gap="xxs" style={styles.otherWords}>
 				{opensRun && (
-					<Row style={styles.line}>
-						<Txt variant="small" numberOfLines={1} style={styles.sender}>
+					<Row wrap gap="xs" style={styles.line}>
+						<Txt variant="small" numberOfLines={1} style={styles.line}>
 							{sender}
 						</Txt>
 						<Txt variant="caption">{time}</Txt>
@@ -106,7 +106,6 @@ const useStyles = themedStyles((colors) => ({
 	},
 	own: { alignItems: "flex-end", paddingLeft: "15%" },
 	line: { maxWidth: "100%" },
-	sender: { flexShrink: 1 },
 	other: { alignItems: "flex-start", paddingRight: "8%" },
 	otherWords: { alignItems: "flex-start" },
 	gutter: { width: AVATAR },

@@ -34,7 +34,8 @@ export function ApplicationsTab({ params, navigation }) {
 				<ColumnRow
 					row={application}
 					title={application.name}
-					columns={[application.contact, applied]}
+					caption={application.contact}
+					columns={[applied]}
 					narrow={{ caption: [applied, application.contact].filter(Boolean).join("\n") }}
 					trailing={<StatusChip {...stageLooks[application.stage]} />}
 					onPress={() => setSheet({ application })}

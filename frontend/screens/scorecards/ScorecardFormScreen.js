@@ -47,14 +47,11 @@ function FigureFields({ form }) {
 	const share = useIsRoomy() ? styles.half : styles.whole;
 	return (
 		<Panel>
+			<Txt variant="caption">Only the overall score is required.</Txt>
 			<Row wrap gap="md" style={styles.figures}>
 				{METRICS.map(({ name, label, whole, unit }) => (
 					<View key={name} style={share}>
-						<NumberField
-							{...{ form, name, whole }}
-							label={unit ? `${label} (${unit})` : label}
-							optional={name !== "overallScore"}
-						/>
+						<NumberField {...{ form, name, whole }} label={unit ? `${label} (${unit})` : label} />
 					</View>
 				))}
 			</Row>
