@@ -49,7 +49,7 @@ const useStyles = themedStyles((colors) => ({
 	},
 	small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, borderRadius: radius.field },
 	content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.sm },
-	label: { flexShrink: 1 },
+	label: { flexShrink: 1, minWidth: 0 },
 	hidden: { opacity: 0 },
 	filled: { backgroundColor: colors.fill },
 	filledHover: { backgroundColor: colors.fillHover },

@@ -41,5 +41,5 @@ const useStyles = themedStyles((colors) => ({
 		boxShadow: `0 4px 8px ${colors.shadow}`,
 	},
 	passive: { pointerEvents: "none" },
-	message: { flex: 1, paddingVertical: space.md, fontWeight: "600" },
+	message: { flex: 1, minWidth: 0, paddingVertical: space.md, fontWeight: "600" },
 }));

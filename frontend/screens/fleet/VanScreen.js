@@ -161,6 +161,6 @@ export function VanScreen({ route, navigation }) {
 
 const styles = StyleSheet.create({
 	columns: { flex: 1, flexDirection: "row" },
-	side: { flexGrow: 0, width: 400 },
+	side: { flexGrow: 0, width: "42%", maxWidth: 400 },
 	sideContent: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
 });
