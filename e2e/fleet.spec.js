@@ -69,3 +69,15 @@ test("two devices edit different fields of one van offline, and both edits survi
 		.poll(() => station.owner.list("/vehicles"), { timeout: 30_000 })
 		.toMatchObject([{ plate: "NEW-1", type: "Step van" }]);
 });
+
+test("the Dashboard's grounded vans open Fleet with their filter in view", async ({
+	station,
+	openDevice,
+}) => {
+	await station.addVan("V1");
+	await station.addVan("V2", { status: "grounded", statusReason: "Brakes" });
+	const page = await openDevice({ as: station.owner, width: 360 });
+	await page.getByRole("button", { name: /1 van grounded/ }).click();
+	const grounded = page.getByRole("radio", { name: "Grounded 1", checked: true });
+	await expect(grounded).toBeInViewport({ ratio: 1 });
+});

@@ -81,5 +81,12 @@ const useStyles = themedStyles((colors) => ({
 		columnGap: space.md,
 		rowGap: space.xs,
 	},
-	actions: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingRight: space.sm },
+	actions: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.xs,
+		maxWidth: "100%",
+		paddingRight: space.sm,
+		paddingVertical: space.xs,
+	},
 }));

@@ -3,7 +3,7 @@ import { Icon } from "./Icon.js";
 import { Touchable } from "./Touchable.js";
 import { Txt } from "./Txt.js";
 
-export function Pill({ label, icon, count, selected, outlined, disabled, onPress }) {
+export function Pill({ label, icon, count, selected, outlined, disabled, onPress, onLayout }) {
 	const styles = useStyles();
 	const isCounted = count !== undefined;
 	return (
@@ -13,6 +13,7 @@ export function Pill({ label, icon, count, selected, outlined, disabled, onPress
 			aria-checked={selected}
 			disabled={disabled}
 			onPress={onPress}
+			onLayout={onLayout}
 			style={[styles.pill, outlined && styles.outlined, selected && styles.selected]}
 			hoverStyle={selected ? styles.selected : styles.hover}
 		>

@@ -39,7 +39,13 @@ export function SheetFrame({ title, caption, onClose, scroll = true, footer, ove
 					{!isWide && <View style={styles.grabBar} />}
 					<Row style={styles.header}>
 						<Column grow gap="xxs">
-							<Txt variant="heading" level={2} numberOfLines={3}>
+							{/* Only a list's title is cut, since the end of a question may be its point. */}
+							<Txt
+								variant="heading"
+								level={2}
+								numberOfLines={scroll ? undefined : 3}
+								maxFontSizeMultiplier={1.5}
+							>
 								{title}
 							</Txt>
 							{Boolean(caption) && (

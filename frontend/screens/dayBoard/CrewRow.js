@@ -96,5 +96,6 @@ const useStyles = themedStyles(() => ({
 		justifyContent: "flex-end",
 		minWidth: 2 * TOUCH_TARGET + space.md,
 		paddingRight: space.md,
+		paddingVertical: space.xs,
 	},
 }));

@@ -7,6 +7,7 @@ import { Section } from "../../components/Section.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Txt } from "../../components/Txt.js";
 import { useOrganisation, useViewer } from "../../store/hooks.js";
+import { useRoomFor } from "../../theme/index.js";
 import { ContactLinks } from "./ContactLinks.js";
 import { AnswerChip, Notes } from "./RowParts.js";
 import { useOpenSheet } from "./SheetContext.js";
@@ -39,13 +40,14 @@ function AnswerChoice({ row, onClose }) {
 }
 
 function VanAndPhone({ row }) {
+	const room = useRoomFor(100);
 	const openSheet = useOpenSheet();
 	return (
 		<>
 			{isWorking(row) && (
 				<Section plain title="Van">
-					<Row>
-						<Column grow>
+					<Row wrap>
+						<Column style={room}>
 							<Txt>{row.vehicleId ? `${row.vanName} · ${row.plate}` : "No van"}</Txt>
 						</Column>
 						<Button

@@ -98,6 +98,7 @@ function Progress({ summary }) {
 export const ReadySummary = memo(function ReadySummary({ board, filter, onChoose }) {
 	const styles = useStyles();
 	const isRoomy = useIsRoomy();
+	const { fontScale } = useWindowDimensions();
 	const fitted = useFitted();
 	const isStaff = useAbilities()("rollCall.run");
 	const summary = summaryOf(board);
@@ -107,7 +108,8 @@ export const ReadySummary = memo(function ReadySummary({ board, filter, onChoose
 		(name) => summary[name] > 0 || name === filter || !ONLY_IF_ANY.includes(name),
 	);
 	const half = Math.floor(names.length / 2);
-	const lines = isRoomy || !isStaff ? [names] : [names.slice(0, half), names.slice(half)];
+	const fitsOneLine = isRoomy || (!isStaff && fontScale <= 1);
+	const lines = fitsOneLine ? [names] : [names.slice(0, half), names.slice(half)];
 
 	return (
 		<Panel
@@ -128,7 +130,7 @@ export const ReadySummary = memo(function ReadySummary({ board, filter, onChoose
 			</Row>
 			<Progress summary={summary} />
 			{lines.map((line, index) => (
-				<Row key={index} gap="xxs">
+				<Row key={index} gap="xxs" style={styles.line}>
 					{line.map((name) => (
 						<Figure
 							key={name}
@@ -147,6 +149,7 @@ export const ReadySummary = memo(function ReadySummary({ board, filter, onChoose
 const useStyles = themedStyles((colors) => ({
 	panel: { padding: space.sm, gap: space.xxs },
 	headline: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+	line: { alignItems: "stretch" },
 	figure: {
 		flex: 1,
 		minHeight: TOUCH_TARGET,

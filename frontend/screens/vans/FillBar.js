@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Button } from "../../components/Button.js";
 import { Column, Row } from "../../components/Layout.js";
 import { Txt } from "../../components/Txt.js";
-import { space, themedStyles } from "../../theme/index.js";
+import { space, themedStyles, useRoomFor } from "../../theme/index.js";
 import { plural } from "../../utils/words.js";
 import { sortRows } from "../dayBoard/arrangement.js";
 import { useBoard } from "../dayBoard/useBoard.js";
@@ -30,6 +30,7 @@ function situationOf({ needing, free, filled }) {
 export function FillBar({ date }) {
 	const board = useBoard(date);
 	const styles = useStyles();
+	const room = useRoomFor(80);
 	const { fill } = useBoardActions();
 	const [filled, setFilled] = useState(null);
 	if (board.date < board.today) return null;
@@ -45,8 +46,8 @@ export function FillBar({ date }) {
 
 	// Fill keeps its place, so that a double tap cannot land on Undo.
 	return (
-		<Row style={styles.bar}>
-			<Column grow gap="none" role="status">
+		<Row wrap style={styles.bar}>
+			<Column gap="none" role="status" style={room}>
 				<Txt variant="strong" {...PINNED}>
 					{title}
 				</Txt>
@@ -54,21 +55,24 @@ export function FillBar({ date }) {
 					{text}
 				</Txt>
 			</Column>
-			{filled && (
-				<Button small variant="outlined" label="Undo" aria-label="Undo fill" onPress={undo} />
-			)}
-			<Button
-				small
-				label="Fill vans"
-				disabled={needing.length === 0 || free === 0}
-				onPress={() => setFilled(fill(board.date) ?? filled)}
-			/>
+			<Row>
+				{filled && (
+					<Button small variant="outlined" label="Undo" aria-label="Undo fill" onPress={undo} />
+				)}
+				<Button
+					small
+					label="Fill vans"
+					disabled={needing.length === 0 || free === 0}
+					onPress={() => setFilled(fill(board.date) ?? filled)}
+				/>
+			</Row>
 		</Row>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
 	bar: {
+		justifyContent: "flex-end",
 		paddingHorizontal: space.lg,
 		paddingVertical: space.md,
 		borderTopWidth: 1,

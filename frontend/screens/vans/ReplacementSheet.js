@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import { rankedVans } from "../../../rules/vans.js";
 import { Button } from "../../components/Button.js";
@@ -9,6 +10,7 @@ import { Sheet } from "../../components/Sheet.js";
 import { Txt } from "../../components/Txt.js";
 import { useRecord } from "../../store/hooks.js";
 import { selectRecords, selectToday } from "../../store/selectors.js";
+import { space } from "../../theme/index.js";
 import { VanChip } from "../dayBoard/RowParts.js";
 import { selectBoard } from "../dayBoard/useBoard.js";
 import { useBoardActions } from "../dayBoard/useBoardActions.js";
@@ -50,6 +52,7 @@ function Offer({ board, row, onBrowse }) {
 							small
 							label={`Give ${best.name}`}
 							aria-label={`Give ${best.name} to ${row.name}, ${dayTitle(row)}`}
+							style={styles.offer}
 							onPress={() => give(row, best.id)}
 						/>
 					)}
@@ -100,3 +103,6 @@ function Replacements({ vehicleId, onClose }) {
 export function ReplacementSheet({ open, ...rest }) {
 	return open ? <Replacements {...rest} /> : null;
 }
+
+// The label holds a van's name, which may be wider than the row.
+const styles = StyleSheet.create({ offer: { flexShrink: 1, marginLeft: space.sm } });
