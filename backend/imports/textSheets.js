@@ -5,15 +5,14 @@ import { MOST_COLUMNS, tooManyColumns } from "./limits.js";
 
 const SEPARATORS = [",", ";", "\t"];
 
-// The library's sample ends this far past the first accent. On all of 5 MB it takes 4 s and 230 MB.
-const SAMPLE_BYTES = 64 * 1024;
-
-function decode(bytes) {
-	const consumeSize = bytes.findIndex((byte) => byte > 127) + SAMPLE_BYTES;
-	const decoder = new Decoder({ defaultEncoding: "windows-1252", minConfidence: 0.5, consumeSize });
-	decoder.write(bytes.subarray(0, consumeSize));
-	return collect(decoder.end(bytes.subarray(consumeSize)));
-}
+const decode = (bytes) =>
+	collect(
+		new Decoder({
+			defaultEncoding: "windows-1252",
+			minConfidence: 0.5,
+			consumeSize: bytes.length,
+		}).end(bytes),
+	);
 
 // In `a, "b, c"` the parser would take the quotes for text, since a space comes first.
 const closeUpQuotes = (text, separator) =>
