@@ -5,6 +5,7 @@
 import { hasStarted } from "../../../rules/rollCall.js";
 import { buildDay, freeVans, isOffTheRoad } from "../../../rules/vans.js";
 
+const isActive = ({ active }) => active;
 const byEmployee = (rows) => new Map(rows.map((row) => [row.employeeId, row]));
 
 // Gives who lost which van to a grounding, and the assignments that stand. A grounding that is
@@ -24,28 +25,28 @@ function afterGroundings({ shiftOf, assignments, holdings, vehicles, zone, now }
 	};
 }
 
-// `shifts`, `rollCalls`, `assignments` and `holdings` list that date's records; the rest are by id.
+// `shifts`, `rollCalls`, `assignments` and `holdings` list that date's records; the rest are the
+// store's views, which keep their lists from one tap to the next.
 // `rowFrom` comes from createRowKeeper().
 export function buildBoard(records, rowFrom) {
-	const { date, today, zone, now, shifts, rollCalls, employees, users, vehicles, shiftTypes } =
-		records;
+	const { date, today, zone, now, shifts, rollCalls, employees, users, shiftTypes } = records;
+	const vehicles = records.vehicles.table();
 	const shiftOf = byEmployee(shifts);
 	const answerOf = byEmployee(rollCalls);
-	const { lossOf, standing } = afterGroundings({ ...records, shiftOf });
+	const { lossOf, standing } = afterGroundings({ ...records, vehicles, shiftOf });
 	const assignmentOf = byEmployee(standing);
-	const accountOf = byEmployee(Object.values(users).filter(({ active }) => active));
 	const day = buildDay({
-		employees: Object.values(employees),
-		vehicles: Object.values(vehicles),
-		shiftTypes: Object.values(shiftTypes),
-		usualVans: Object.values(records.usualVans),
+		employees: employees.where("status", "terminated"),
+		vehicles: records.vehicles.records(),
+		shiftTypes: shiftTypes.records(),
+		usualVans: records.usualVans.records(),
 		shifts,
 		rollCalls,
 		assignments: standing,
 	});
-	const nameOf = (employeeId) => employees[employeeId]?.fullName ?? "Unknown driver";
+	const nameOf = (employeeId) => employees.find(employeeId)?.fullName ?? "Unknown driver";
 	const isComing = (id) => shiftOf.has(id) && answerOf.get(id)?.status !== "declined";
-	const covers = rollCalls.filter(({ coveredBy }) => isComing(coveredBy));
+	const covers = rollCalls.filter(({ coveredBy }) => coveredBy && isComing(coveredBy));
 	const coverFor = new Map(covers.map(({ employeeId, coveredBy }) => [employeeId, coveredBy]));
 	const coveredBy = new Map(covers.map(({ employeeId, coveredBy }) => [coveredBy, employeeId]));
 
@@ -60,12 +61,12 @@ export function buildBoard(records, rowFrom) {
 			zone,
 			now,
 			name: nameOf(id),
-			employee: employees[id],
-			hasAccount: accountOf.has(id),
+			employee: employees.find(id),
+			hasAccount: users.where("employeeId", id).some(isActive),
 			shift,
-			type: shiftTypes[shift.shiftTypeId],
+			type: shiftTypes.find(shift.shiftTypeId),
 			answer,
-			overrider: employees[users[answer?.overrideBy]?.employeeId],
+			overrider: answer?.overrideBy && employees.find(users.find(answer.overrideBy)?.employeeId),
 			coverName: coverFor.has(id) ? nameOf(coverFor.get(id)) : null,
 			coveringName: coveredBy.has(id) ? nameOf(coveredBy.get(id)) : null,
 			assignment: assignmentOf.get(id),

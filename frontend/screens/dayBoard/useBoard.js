@@ -2,19 +2,18 @@ import { useIsFocused } from "@react-navigation/native";
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { useCallback } from "react";
 import { shallowEqual, useSelector } from "react-redux";
-import { selectOrganisation, selectTable, selectToday, selectView } from "../../store/selectors.js";
+import { selectOrganisation, selectToday, selectView } from "../../store/selectors.js";
 import { useIsHeld, useOlder } from "../../store/useOlder.js";
 import { buildBoard } from "./board.js";
 import { createRowKeeper } from "./boardRow.js";
 
-const table = (kind) => (state) => selectTable(state, kind);
+const view = (kind) => (state) => selectView(state, kind);
 
 const recordsOn = (date, kind) =>
-	createSelector(
-		(state) => selectView(state, kind),
-		(view) => view.where("date", date),
-		{ memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
-	);
+	createSelector(view(kind), (records) => records.where("date", date), {
+		memoize: lruMemoize,
+		memoizeOptions: { resultEqualityCheck: shallowEqual },
+	});
 
 function createBoardSelector(date) {
 	const inputs = Object.entries({
@@ -25,11 +24,11 @@ function createBoardSelector(date) {
 		rollCalls: recordsOn(date, "rollCalls"),
 		assignments: recordsOn(date, "vanAssignments"),
 		holdings: recordsOn(date, "vanHoldings"),
-		employees: table("employees"),
-		users: table("users"),
-		vehicles: table("vehicles"),
-		shiftTypes: table("shiftTypes"),
-		usualVans: table("usualVans"),
+		employees: view("employees"),
+		users: view("users"),
+		vehicles: view("vehicles"),
+		shiftTypes: view("shiftTypes"),
+		usualVans: view("usualVans"),
 	});
 	const rowFrom = createRowKeeper();
 	const build = lruMemoize((records) => buildBoard({ date, ...records }, rowFrom), shallowEqual);

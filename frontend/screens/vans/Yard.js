@@ -1,6 +1,7 @@
-import { memo, useCallback, useDeferredValue } from "react";
+import { lruMemoize } from "@reduxjs/toolkit";
+import { memo, useCallback, useDeferredValue, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
+import { shallowEqual } from "react-redux";
 import { sortNaturally } from "../../../rules/naturalOrder.js";
 import { Txt } from "../../components/Txt.js";
 import { useRecords } from "../../store/hooks.js";
@@ -8,7 +9,7 @@ import { space } from "../../theme/index.js";
 import { scrollerProps } from "../../utils/platform.js";
 import { PaneCard } from "../dayBoard/PaneCard.js";
 import { SpareVanRow } from "../dayBoard/SpareVanRow.js";
-import { selectBoard } from "../dayBoard/useBoard.js";
+import { useBoard } from "../dayBoard/useBoard.js";
 
 const STATES = { active: "free", maintenance: "in maintenance", grounded: "grounded" };
 
@@ -57,9 +58,11 @@ const YardList = memo(function YardList({ vans, date, hasFleet }) {
 
 // The vans that no one holds on a day: free, in maintenance or grounded.
 export const Yard = memo(function Yard({ date }) {
-	const vans = useSelector((state) => vansLeftOn(selectBoard(state, date)), shallowEqual);
+	// Worked out from a deferred board, so that a tap does not wait for it.
+	const board = useDeferredValue(useBoard(date));
+	const [listLeft] = useState(() => lruMemoize(vansLeftOn, { resultEqualityCheck: shallowEqual }));
 	const hasFleet = useRecords("vehicles").length > 0;
-	return <YardList vans={useDeferredValue(vans)} date={date} hasFleet={hasFleet} />;
+	return <YardList vans={listLeft(board)} date={board.date} hasFleet={hasFleet} />;
 });
 
 const styles = StyleSheet.create({ nothing: { padding: space.xxl } });
