@@ -117,8 +117,11 @@ test("a manager chases, records a decline by keyboard and calls someone in", asy
 	await crewRow(desk, "Ana Diaz").press("Enter");
 	await expectAccessible(desk);
 	await desk.getByRole("radio", { name: "Declined", exact: true }).press("Space");
-	await desk.getByRole("textbox", { name: "Reason" }).fill("Flu");
-	await desk.keyboard.press("Enter");
+	await expect(desk.getByRole("textbox", { name: "Reason" })).toBeFocused();
+	await desk.keyboard.type("Flu");
+	await desk.keyboard.press("Escape");
+	await desk.getByRole("button", { name: "Keep editing" }).click();
+	await desk.getByRole("textbox", { name: "Reason" }).press("Enter");
 	await expect(crewRow(desk, "Ana Diaz")).toContainText("Flu");
 	await expect(desk.getByText("Ana Diaz can't make it on Fri 15 Jan.")).toBeVisible();
 

@@ -143,7 +143,8 @@ export function startSender({ store, link, stored, photoShelf, clock, newId, hoo
 			};
 			store.dispatch(entriesAdded([entry]));
 			save(entry);
-			send();
+			// In a task of its own, so that the screen changes before the request is put together.
+			link.after(0, send);
 			return entry.id;
 		},
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { threadIdOf } from "../../../rules/ids.js";
 import { pickPhotos } from "../../services/device/photoPicker.js";
 import { RequestError } from "../../services/http.js";
-import { renderScreen, settle } from "../../testing/renderScreen.js";
+import { renderScreen } from "../../testing/renderScreen.js";
 import { stationClient, VIEWER } from "../../testing/stationClient.js";
 
 jest.mock("../../services/device/photoPicker.js", () => ({ pickPhotos: jest.fn() }));
@@ -37,13 +37,13 @@ async function open(name, { role = "driver", messages = [], answer = emptyPage, 
 	return { client, ...view };
 }
 
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
 async function send(text) {
 	fireEvent.changeText(await screen.findByLabelText("Message"), text);
 	fireEvent.press(screen.getByRole("button", { name: "Send" }));
-	await settle();
+	await wait(0);
 }
-
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -4,7 +4,6 @@ import { ReplacementSheet } from "../vans/ReplacementSheet.js";
 import { rowOf } from "./board.js";
 import { CoverSheet } from "./CoverSheet.js";
 import { DaySheetChoice } from "./DaySheetChoice.js";
-import { DeclineSheet } from "./DeclineSheet.js";
 import { DriverSheet } from "./DriverSheet.js";
 import { SheetContext, useOpenSheet } from "./SheetContext.js";
 import { SpareVanSheet } from "./SpareVanSheet.js";
@@ -27,7 +26,6 @@ const Replacement = ({ subject, onClose }) => (
 // `about` finds the sheet's subject on the board. A sheet closes when a colleague settles it.
 const SHEETS = {
 	driver: { Part: DriverSheet, about: rowOf },
-	decline: { Part: DeclineSheet, about: rowOf },
 	cover: { Part: CoverSheet, about: rowOf, isCalledFor: (row) => row.needsCover },
 	van: { Part: VanPickerSheet, about: rowOf, isCalledFor: (row) => row.status !== "declined" },
 	spareVan: { Part: SpareVanSheet, about: vanOf },

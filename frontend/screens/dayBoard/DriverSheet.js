@@ -1,3 +1,4 @@
+import { useRef, useState } from "react";
 import { mayOverride } from "../../../rules/abilities.js";
 import { isWorking } from "../../../rules/vans.js";
 import { Button } from "../../components/Button.js";
@@ -9,21 +10,21 @@ import { Txt } from "../../components/Txt.js";
 import { useOrganisation, useViewer } from "../../store/hooks.js";
 import { useRoomFor } from "../../theme/index.js";
 import { ContactLinks } from "./ContactLinks.js";
+import { DeclineForm } from "./DeclineForm.js";
 import { AnswerChip, Notes } from "./RowParts.js";
 import { useOpenSheet } from "./SheetContext.js";
 import { useBoardActions } from "./useBoardActions.js";
-import { ANSWER_LOOKS, answerSource, dayTitle, notesOf, shiftText } from "./wording.js";
+import { ANSWER_LOOKS, answerSource, dayTitle, notesOf, onDay, shiftText } from "./wording.js";
 
-function AnswerChoice({ row, onClose }) {
+function AnswerChoice({ row, onDecline, onClose }) {
 	const { override } = useBoardActions();
-	const openSheet = useOpenSheet();
 	// Once the shift has started, waiting and no response are the same thing.
 	const options = Object.entries(ANSWER_LOOKS)
 		.filter(([status]) => status !== "pending" || !row.started)
 		.map(([value, { label, icon }]) => ({ value, label, icon }));
 
 	function choose(status) {
-		if (status === "declined") return openSheet("decline", row);
+		if (status === "declined") return onDecline();
 		onClose();
 		if (status !== row.status) override(row, { status });
 	}
@@ -71,18 +72,18 @@ function VanAndPhone({ row }) {
 	);
 }
 
-export function DriverSheet({ subject: row, onClose }) {
+function Details({ row, onDecline, onClose }) {
 	const openSheet = useOpenSheet();
 	const overrides = mayOverride(useViewer()?.role, useOrganisation());
 	const source = answerSource(row);
 	const notes = notesOf(row).filter(({ text }) => text !== source);
 
 	return (
-		<Sheet title={row.name} caption={`${dayTitle(row)} · ${shiftText(row)}`} onClose={onClose}>
+		<>
 			<Notes notes={notes} />
 			<Section plain title="Answer">
 				{overrides ? (
-					<AnswerChoice row={row} onClose={onClose} />
+					<AnswerChoice row={row} onDecline={onDecline} onClose={onClose} />
 				) : (
 					<Row>
 						<AnswerChip status={row.status} />
@@ -97,6 +98,29 @@ export function DriverSheet({ subject: row, onClose }) {
 			</Section>
 			{row.needsCover && <Button label="Find cover" onPress={() => openSheet("cover", row)} />}
 			<VanAndPhone row={row} />
+		</>
+	);
+}
+
+// A decline asks for its reason in the same sheet, which is quicker than opening a second.
+export function DriverSheet({ subject: row, onClose }) {
+	const [isDeclining, setIsDeclining] = useState(false);
+	const form = useRef(null);
+
+	if (!isDeclining) {
+		return (
+			<Sheet title={row.name} caption={`${dayTitle(row)} · ${shiftText(row)}`} onClose={onClose}>
+				<Details row={row} onDecline={() => setIsDeclining(true)} onClose={onClose} />
+			</Sheet>
+		);
+	}
+	return (
+		<Sheet
+			title={`${row.name} can't make it ${onDay(row)}`}
+			caption={`The day's chat is told${row.vehicleId ? ` and ${row.vanName} is freed` : ""}.`}
+			onClose={async () => (await form.current.mayLeave()) && onClose()}
+		>
+			<DeclineForm ref={form} row={row} onDone={onClose} />
 		</Sheet>
 	);
 }

@@ -1,32 +1,27 @@
+import { useImperativeHandle } from "react";
 import { answerSchema } from "../../../rules/schemas/rollCall.js";
-import { FormSheet } from "../../components/form/FormSheet.js";
+import { SubmitButton } from "../../components/form/SubmitButton.js";
 import { TextField } from "../../components/form/TextField.js";
 import { useStationForm } from "../../components/form/useStationForm.js";
 import { useBoardActions } from "./useBoardActions.js";
-import { onDay } from "./wording.js";
 
 const reasonSchema = answerSchema.pick({ reason: true });
 
-export function DeclineSheet({ subject: row, onClose }) {
+// `ref` gets the form, so that the sheet around it can ask before it closes.
+export function DeclineForm({ ref, row, onDone }) {
 	const { override } = useBoardActions();
 	const form = useStationForm({
 		schema: reasonSchema,
 		defaults: { reason: row.reason ?? "" },
 		onSubmit({ reason }) {
 			override(row, { status: "declined", reason });
-			onClose();
+			onDone();
 		},
 	});
+	useImperativeHandle(ref, () => form);
 
 	return (
-		<FormSheet
-			form={form}
-			title={`${row.name} can't make it ${onDay(row)}`}
-			caption={`The day's chat is told${row.vehicleId ? ` and ${row.vanName} is freed` : ""}.`}
-			submitLabel="Record the decline"
-			destructive
-			onClose={onClose}
-		>
+		<>
 			<TextField
 				form={form}
 				name="reason"
@@ -34,7 +29,9 @@ export function DeclineSheet({ subject: row, onClose }) {
 				hint="Only staff see it."
 				optional
 				submits
+				autoFocus
 			/>
-		</FormSheet>
+			<SubmitButton form={form} label="Record the decline" variant="destructive" />
+		</>
 	);
 }
