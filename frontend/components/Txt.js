@@ -1,5 +1,6 @@
 import { Text } from "react-native";
 import { inkOf, themedStyles, type } from "../theme/index.js";
+import { isWeb } from "../utils/platform.js";
 
 // These start large. Doubled, a title would break in the middle of a word.
 const MOST_GROWTH = { display: 1.3, title: 1.3, figure: 1.6, heading: 1.8 };
@@ -13,6 +14,7 @@ export function Txt({ variant = "body", tone, level, center, style, ...rest }) {
 			{...(level && { role: "heading", "aria-level": level })}
 			maxFontSizeMultiplier={MOST_GROWTH[variant]}
 			style={[
+				styles.inFlow,
 				styles[variant],
 				inks[tone ?? (isQuiet ? "quiet" : "text")],
 				center && styles.center,
@@ -23,7 +25,12 @@ export function Txt({ variant = "body", tone, level, center, style, ...rest }) {
 	);
 }
 
-const useStyles = themedStyles(() => ({ ...type, center: { textAlign: "center" } }));
+const useStyles = themedStyles(() => ({
+	...type,
+	center: { textAlign: "center" },
+	// A browser gives positioned text a layer of its own, and searches every layer on each tap.
+	inFlow: isWeb ? { position: "static" } : {},
+}));
 
 const useInks = themedStyles((colors) =>
 	Object.fromEntries(

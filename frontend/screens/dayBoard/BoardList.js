@@ -1,5 +1,6 @@
 import { memo, useCallback, useContext, useMemo } from "react";
 import { RecordList } from "../../components/RecordList.js";
+import { useIsWide } from "../../theme/index.js";
 import { BoardHeader } from "./BoardHeader.js";
 import { NothingListed } from "./NothingListed.js";
 import { SpareVanRow } from "./SpareVanRow.js";
@@ -19,6 +20,7 @@ function Entry({ id, renderRow }) {
 }
 
 export const BoardList = memo(function BoardList({ ids, renderRow, ...rest }) {
+	const isWide = useIsWide();
 	const renderEntry = useCallback((id) => <Entry id={id} renderRow={renderRow} />, [renderRow]);
 	return (
 		<RecordList
@@ -29,7 +31,8 @@ export const BoardList = memo(function BoardList({ ids, renderRow, ...rest }) {
 			footer={ids.length === 0 && !rest.loading && !rest.error && <NothingListed />}
 			initialNumToRender={10}
 			maxToRenderPerBatch={3}
-			windowSize={3}
+			// A flick travels further than a wheel does.
+			windowSize={isWide ? 2 : 3}
 			{...rest}
 		/>
 	);

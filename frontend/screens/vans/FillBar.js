@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { Button } from "../../components/Button.js";
 import { Column, Row } from "../../components/Layout.js";
 import { Txt } from "../../components/Txt.js";
@@ -27,12 +27,10 @@ function situationOf({ needing, free, filled }) {
 	return { title, text: `No active van is free for ${names}.`, tone: "red" };
 }
 
-export function FillBar({ date }) {
-	const board = useBoard(date);
+const Bar = memo(function Bar({ board, filled, setFilled }) {
 	const styles = useStyles();
 	const room = useRoomFor(80);
 	const { fill } = useBoardActions();
-	const [filled, setFilled] = useState(null);
 	if (board.date < board.today) return null;
 
 	const needing = board.rows.filter(({ lacksVan }) => lacksVan);
@@ -68,6 +66,15 @@ export function FillBar({ date }) {
 			</Row>
 		</Row>
 	);
+});
+
+// It answers its own buttons at once, and follows a tapped row a frame later.
+export function FillBar({ date }) {
+	const board = useBoard(date);
+	const [filled, setFilled] = useState(null);
+	const earlier = { board: useDeferredValue(board), filled: useDeferredValue(filled) };
+	const shown = filled === earlier.filled ? earlier.board : board;
+	return <Bar board={shown} filled={filled} setFilled={setFilled} />;
 }
 
 const useStyles = themedStyles((colors) => ({
