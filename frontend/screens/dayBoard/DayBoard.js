@@ -1,5 +1,5 @@
 // What Roll Call and Vans share: the day, the summary, the search and the list under them.
-// The list holds ids, and its rows and header read the board from a context, so that an answer
+// The list holds ids, and its rows and header read the board from contexts, so that an answer
 // or a tap renders its own row and the summary, and never the list.
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { matchesQuery } from "../../utils/words.js";
