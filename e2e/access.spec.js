@@ -172,3 +172,12 @@ test("a whole roster's slips scroll within their sheet", async ({ station, openD
 		await expect(shares.nth(24)).toBeInViewport({ timeout: 500 });
 	}).toPass({ timeout: 10_000 });
 });
+
+test("Enter in the business name saves the station's settings", async ({ station, openDevice }) => {
+	const desk = await openDevice({ as: station.owner, path: "/app/settings/station" });
+	await desk.getByRole("textbox", { name: "Business name" }).fill("Made-up Parcels");
+	await desk.keyboard.press("Enter");
+	await expect
+		.poll(async () => (await station.owner.must("get", "/organisation")).item.name)
+		.toBe("Made-up Parcels");
+});

@@ -21,7 +21,7 @@ const USUAL_ZONES = {
 	"Australia/Sydney": "Eastern Australia",
 };
 
-export function BusinessFields({ form }) {
+export function BusinessFields({ form, submits }) {
 	const saved = form.formState.defaultValues.timeZone;
 	const options = useMemo(() => {
 		const every = Intl.supportedValuesOf?.("timeZone") ?? [];
@@ -38,6 +38,7 @@ export function BusinessFields({ form }) {
 				label="Business name"
 				kind="name"
 				icon="business-outline"
+				submits={submits}
 			/>
 			<SelectField
 				name="timeZone"

@@ -34,7 +34,7 @@ function StationForm({ organisation, onSaved }) {
 	return (
 		<InnerPage footer={<SubmitButton form={form} />}>
 			<Panel>
-				<BusinessFields form={form} />
+				<BusinessFields form={form} submits />
 				<SelectField
 					form={form}
 					name="weekStartsOn"
