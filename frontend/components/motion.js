@@ -1,17 +1,15 @@
 // Everything that moves. The web has a twin.
-import { useEffect, useState } from "react";
-import { Animated } from "react-native";
+import { useEffect } from "react";
+import { Animated, useAnimatedValue } from "react-native";
 import { motion } from "../theme/scales.js";
 import { Touchable } from "./Touchable.js";
-
-const useAnimated = (start) => useState(() => new Animated.Value(start))[0];
 
 const timing = (value, toValue, duration) =>
 	Animated.timing(value, { toValue, duration, useNativeDriver: true });
 
 // A Touchable that shrinks while it is pressed, inside a box that takes `frameStyle`.
 export function Springy({ frameStyle, ...rest }) {
-	const scale = useAnimated(1);
+	const scale = useAnimatedValue(1);
 	const springTo = (toValue) =>
 		Animated.spring(scale, { toValue, speed: 40, useNativeDriver: true }).start();
 	return (
@@ -27,13 +25,13 @@ export function Springy({ frameStyle, ...rest }) {
 
 // Slides up into its place when it appears. `from` is "near" or "far".
 export function Rising({ from, style, ...rest }) {
-	const translateY = useAnimated(motion.rise[from]);
+	const translateY = useAnimatedValue(motion.rise[from]);
 	useEffect(() => timing(translateY, 0, motion.riseMs).start(), [translateY]);
 	return <Animated.View style={[style, { transform: [{ translateY }] }]} {...rest} />;
 }
 
 export function Pulsing({ style, ...rest }) {
-	const opacity = useAnimated(1);
+	const opacity = useAnimatedValue(1);
 	useEffect(() => {
 		const fadeTo = (toValue) => timing(opacity, toValue, motion.pulseMs);
 		const pulse = Animated.loop(Animated.sequence([fadeTo(motion.faintest), fadeTo(1)]));

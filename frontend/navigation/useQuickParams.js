@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 
 // Gives [params, setParams]. Changing a route's params renders the whole navigation, so a change
 // shows on the screen first and reaches the address after that.
@@ -11,5 +11,5 @@ export function useQuickParams({ route, navigation }) {
 		// eslint-disable-next-line react-hooks/set-state-in-effect
 		setChanges((latest) => (latest === due ? null : latest));
 	}, [due, navigation]);
-	return [useMemo(() => ({ ...route.params, ...changes }), [route.params, changes]), setChanges];
+	return [{ ...route.params, ...changes }, setChanges];
 }

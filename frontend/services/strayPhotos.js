@@ -1,4 +1,5 @@
 import { DAY } from "../../rules/dates.js";
+import { OUTBOX_PREFIX } from "../store/outboxStorage.js";
 
 const KEY = "stationOps.strayPhotos";
 // A form that is still open in another tab may yet save its photos.
@@ -10,7 +11,7 @@ export async function sweepStrayPhotos({ storage, photoShelf }, now = Date.now()
 	if (shelved.length === 0) return storage.removeItem(KEY);
 
 	// Every account's outbox counts, and so does an entry that is too damaged to parse.
-	const keys = (await storage.getAllKeys()).filter((key) => key.startsWith("stationOps.outbox."));
+	const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(OUTBOX_PREFIX));
 	const unsent = (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
 	const noticed = JSON.parse(await storage.getItem(KEY)) ?? {};
 	const waiting = {};

@@ -1,5 +1,7 @@
 // Each outbox entry has a storage key of its own, so that two tabs never overwrite each other's
 // and a damaged cache cannot take an unsent write with it.
+export const OUTBOX_PREFIX = "stationOps.outbox.";
+
 const unreadable = (id) => ({
 	id,
 	order: 0,
@@ -10,7 +12,7 @@ const unreadable = (id) => ({
 });
 
 export function openOutboxStorage(storage, owner) {
-	const prefix = `stationOps.outbox.${owner}.`;
+	const prefix = `${OUTBOX_PREFIX}${owner}.`;
 	let last = Promise.resolve();
 
 	// One at a time, or a removal could overtake the save before it.
