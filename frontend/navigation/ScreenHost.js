@@ -1,16 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Placeholder } from "../components/Placeholder.js";
 import { space } from "../theme/index.js";
-import { isWeb } from "../utils/platform.js";
 import { CrashBoundary } from "./CrashBoundary.js";
 import { Deferred } from "./Deferred.js";
+import { useHiddenStyle } from "./useHiddenStyle.js";
 
-// A browser would still tab into a screen that lies behind the current one.
 function Shown({ children }) {
-	const isHidden = !useIsFocused() && isWeb;
-	return <View style={[styles.fill, isHidden && styles.hidden]}>{children}</View>;
+	return <View style={[styles.fill, useHiddenStyle()]}>{children}</View>;
 }
 
 // A navigator renders all of its mounted screens whenever any route changes.
@@ -36,6 +33,5 @@ export const ScreenHost = memo(function ScreenHost({ screen, route, navigation }
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
-	hidden: { display: "none" },
 	loading: { padding: space.lg, paddingTop: 88 },
 });

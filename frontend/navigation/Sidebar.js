@@ -1,5 +1,5 @@
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
-import { memo, useContext } from "react";
+import { createContext, memo, useContext } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BrandMark } from "../components/BrandMark.js";
@@ -46,7 +46,15 @@ const Entry = memo(function Entry({ screen, current, navigation }) {
 	);
 });
 
-const Menu = memo(function Menu({ current, navigation }) {
+// Passed around the menu, so that a move renders two entries and not all that holds them.
+const CurrentContext = createContext(null);
+
+function FollowingEntry({ screen, navigation }) {
+	const current = useContext(CurrentContext) === screen;
+	return <Entry screen={screen} current={current} navigation={navigation} />;
+}
+
+const Menu = memo(function Menu({ navigation }) {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
 	const plan = useContext(MenuContext);
@@ -55,7 +63,7 @@ const Menu = memo(function Menu({ current, navigation }) {
 	const name = useRecord("employees", viewer?.employeeId)?.fullName;
 	const groups = groupEntries(plan.entries);
 	const entryOf = (screen) => (
-		<Entry key={screen.name} screen={screen} current={screen === current} navigation={navigation} />
+		<FollowingEntry key={screen.name} screen={screen} navigation={navigation} />
 	);
 
 	return (
@@ -91,7 +99,11 @@ const Menu = memo(function Menu({ current, navigation }) {
 });
 
 export function Sidebar({ state, navigation }) {
-	return <Menu current={currentEntry(useContext(MenuContext), state)} navigation={navigation} />;
+	return (
+		<CurrentContext value={currentEntry(useContext(MenuContext), state)}>
+			<Menu navigation={navigation} />
+		</CurrentContext>
+	);
 }
 
 const useStyles = themedStyles((colors) => ({

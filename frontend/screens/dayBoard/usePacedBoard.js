@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { startTransition, useEffect, useRef, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { startTransition, useCallback, useEffect, useRef, useState } from "react";
 import { useClient } from "../../store/hooks.js";
 import { readBoard } from "./useBoard.js";
 
@@ -10,7 +10,6 @@ const FEW_ROWS = 3;
 // time that the user comes to the screen or to another day, and `pace` is for usePacedRow().
 export function usePacedBoard(date) {
 	const client = useClient();
-	const isFocused = useIsFocused();
 	const steps = useRef(0);
 	const [paced, setPaced] = useState(() => ({
 		board: readBoard(client, date),
@@ -19,8 +18,7 @@ export function usePacedBoard(date) {
 	}));
 	const { drawnRows } = paced.pace;
 
-	useEffect(() => {
-		if (!isFocused) return undefined;
+	const followStore = useCallback(() => {
 		const visit = {};
 		let last = null;
 		function follow() {
@@ -36,7 +34,8 @@ export function usePacedBoard(date) {
 		}
 		follow();
 		return client.store.subscribe(follow);
-	}, [client, date, isFocused, drawnRows]);
+	}, [client, date, drawnRows]);
+	useFocusEffect(followStore);
 
 	return paced;
 }
