@@ -1,5 +1,6 @@
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmOutlet } from "../components/ConfirmOutlet.js";
+import { IconFontProvider } from "../components/Icon.js";
 import { ToastOutlet } from "../components/ToastOutlet.js";
 import { AppearanceProvider } from "./AppearanceContext.js";
 import { ConfirmProvider } from "./ConfirmContext.js";
@@ -9,13 +10,15 @@ export function KitProviders({ initialMetrics, children }) {
 	return (
 		<SafeAreaProvider initialMetrics={initialMetrics}>
 			<AppearanceProvider>
-				<NotifyProvider>
-					<ConfirmProvider>
-						<ConfirmOutlet />
-						{children}
-						<ToastOutlet />
-					</ConfirmProvider>
-				</NotifyProvider>
+				<IconFontProvider>
+					<NotifyProvider>
+						<ConfirmProvider>
+							<ConfirmOutlet />
+							{children}
+							<ToastOutlet />
+						</ConfirmProvider>
+					</NotifyProvider>
+				</IconFontProvider>
 			</AppearanceProvider>
 		</SafeAreaProvider>
 	);

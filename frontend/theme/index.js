@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { createContext, useContext } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { palettes } from "./palettes.js";
@@ -26,10 +27,17 @@ export function themedStyles(describe) {
 	};
 }
 
+// For a style that depends on a number with few values. The web works an inline style out again
+// on every render, and one from a style sheet only once.
+export const measuredStyle = (describe) =>
+	weakMapMemoize((measure) => StyleSheet.create({ style: describe(measure) }).style);
+
+const roomStyle = measuredStyle((flexBasis) => ({ flexGrow: 1, flexShrink: 1, flexBasis }));
+
 // Style for words that take the rest of a wrapping row. What stands beside them drops below
 // when they would get less than `width`, which grows with the reader's text size.
 export function useRoomFor(width) {
-	return { flexGrow: 1, flexShrink: 1, flexBasis: width * useWindowDimensions().fontScale };
+	return roomStyle(width * useWindowDimensions().fontScale);
 }
 
 // Whether a row has room for columns: from a tablet's width beside any sidebar, unless the text is large.

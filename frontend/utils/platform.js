@@ -7,3 +7,6 @@ export const scrollerProps = {
 	keyboardShouldPersistTaps: "handled",
 	...(isWeb && { tabIndex: 0 }),
 };
+
+// A browser gives positioned text a layer of its own, and searches every layer on each tap.
+export const inFlow = isWeb ? { position: "static" } : {};
