@@ -1,11 +1,20 @@
-import { useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { flushSync } from "react-dom";
 import { Modal } from "react-native";
 
-// React Native Web mounts a Modal transparent and shows it from an effect, which React renders
-// only after the browser has drawn a frame of nothing. An urgent update takes that one along.
 export function Layer(props) {
-	const [, setIsShown] = useState(false);
+	const dialog = useRef(null);
+	const [isShown, setIsShown] = useState(false);
+
+	// React Native Web mounts a Modal transparent and shows it from an effect, which React renders
+	// only after the browser has drawn a frame of nothing. An urgent update takes that one along.
 	const showNow = () => queueMicrotask(() => flushSync(() => setIsShown(true)));
-	return <Modal onShow={showNow} {...props} />;
+
+	// Left to itself, the Modal offers the focus to every node in turn until one takes it.
+	useLayoutEffect(() => {
+		if (!isShown || dialog.current.contains(document.activeElement)) return;
+		dialog.current.querySelector('[tabindex="0"]')?.focus();
+	}, [isShown]);
+
+	return <Modal ref={dialog} onShow={showNow} {...props} />;
 }

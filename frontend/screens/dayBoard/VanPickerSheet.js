@@ -56,17 +56,46 @@ function VanChoice({ choice, incidents, onChoose, onSwap }) {
 	);
 }
 
+function VanList({ board, row, onChoose, onSwap }) {
+	const incidents = useOpenIncidents();
+	const [query, setQuery] = useState("");
+	const choices = vanChoices(board, row).filter(
+		({ van, holder }) => !query || matchesQuery(query, van.name, van.plate, holder?.name),
+	);
+
+	return (
+		<>
+			<SearchBox label="Search vans" value={query} onChange={setQuery} style={styles.inset} />
+			<FlatList
+				{...scrollerProps}
+				data={choices}
+				initialNumToRender={9}
+				maxToRenderPerBatch={5}
+				windowSize={3}
+				renderItem={({ item }) => (
+					<VanChoice
+						choice={item}
+						incidents={incidents[item.id]}
+						onChoose={onChoose}
+						onSwap={onSwap}
+					/>
+				)}
+				ListEmptyComponent={
+					<Txt tone="quiet" center style={styles.nothing}>
+						{query ? `No van matches “${query}”.` : "There are no vans yet. Add them under Fleet."}
+					</Txt>
+				}
+			/>
+		</>
+	);
+}
+
 export function VanPickerSheet({ board, subject: row, onClose }) {
 	const { give, swap } = useBoardActions();
 	// Absent when Fleet opens this list, away from a board.
 	const openSheet = useOpenSheet();
 	const mayGive = useMaintenanceCheck();
-	const incidents = useOpenIncidents();
-	const [query, setQuery] = useState("");
 	const [refusal, setRefusal] = useState(null);
-	const choices = vanChoices(board, row).filter(
-		({ van, holder }) => !query || matchesQuery(query, van.name, van.plate, holder?.name),
-	);
 
 	function settle(action, vehicleId) {
 		onClose();
@@ -114,27 +143,7 @@ export function VanPickerSheet({ board, subject: row, onClose }) {
 				)
 			}
 		>
-			<SearchBox label="Search vans" value={query} onChange={setQuery} style={styles.inset} />
-			<FlatList
-				{...scrollerProps}
-				data={choices}
-				initialNumToRender={9}
-				maxToRenderPerBatch={5}
-				windowSize={3}
-				renderItem={({ item }) => (
-					<VanChoice
-						choice={item}
-						incidents={incidents[item.id]}
-						onChoose={choose}
-						onSwap={trade}
-					/>
-				)}
-				ListEmptyComponent={
-					<Txt tone="quiet" center style={styles.nothing}>
-						{query ? `No van matches “${query}”.` : "There are no vans yet. Add them under Fleet."}
-					</Txt>
-				}
-			/>
+			<VanList board={board} row={row} onChoose={choose} onSwap={trade} />
 			{refusal && (
 				<Column style={styles.inset}>
 					<Notice tone="red" text={refusal} />

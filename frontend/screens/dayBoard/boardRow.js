@@ -1,5 +1,4 @@
 // One person's row of a board.
-import { shallowEqual } from "react-redux";
 import { naturalKey } from "../../../rules/naturalOrder.js";
 import { hasStarted, statusAt } from "../../../rules/rollCall.js";
 import { isWorking, lacksVan } from "../../../rules/vans.js";
@@ -52,15 +51,21 @@ function buildRow(member, sources) {
 	};
 }
 
+// For objects with the same keys. It runs for every row on every write, so it builds no lists.
+function hasSameValues(a, b) {
+	for (const key in a) if (a[key] !== b[key]) return false;
+	return true;
+}
+
 // A row is built again only when its sources change, and keeps its identity until something in it
 // does, so that only changed rows render. `member` is worked out from those same sources.
 export function createRowKeeper() {
 	const kept = new Map();
 	return (member, sources) => {
 		const known = kept.get(member.employeeId);
-		if (shallowEqual(known?.sources, sources)) return known.row;
+		if (known && hasSameValues(known.sources, sources)) return known.row;
 		const built = buildRow(member, sources);
-		const row = shallowEqual(known?.row, built) ? known.row : built;
+		const row = known && hasSameValues(known.row, built) ? known.row : built;
 		kept.set(member.employeeId, { sources, row });
 		return row;
 	};
