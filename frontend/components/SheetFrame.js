@@ -1,5 +1,5 @@
 import { useDeferredValue } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, space, themedStyles, useIsWide } from "../theme/index.js";
 import { scrollerProps } from "../utils/platform.js";
@@ -8,6 +8,7 @@ import { Layer } from "./Layer";
 import { Column, Row } from "./Layout.js";
 import { Rising } from "./motion";
 import { ToastOutlet } from "./ToastOutlet.js";
+import { Touchable } from "./Touchable";
 import { Txt } from "./Txt.js";
 
 // Its height is fixed, so the sheet can start to rise a frame before its list is ready.
@@ -69,11 +70,13 @@ export function SheetFrame({ title, caption, onClose, scroll = true, footer, ove
 						</Column>
 					)}
 				</Rising>
-				<Pressable
+				<Touchable
 					aria-hidden
+					role="none"
 					tabIndex={-1}
 					onPress={() => onClose()}
 					style={StyleSheet.absoluteFill}
+					hoverStyle={styles.clear}
 				/>
 			</KeyboardAvoidingView>
 			<ToastOutlet />
@@ -89,6 +92,7 @@ const useStyles = themedStyles((colors) => ({
 		alignItems: "center",
 		backgroundColor: colors.scrim,
 	},
+	clear: { backgroundColor: "transparent" },
 	stageWide: { justifyContent: "center" },
 	sheet: {
 		zIndex: 1,

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon.js";
 import { IconButton } from "../../components/IconButton.js";
 import { Row } from "../../components/Layout.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
 import { useClient, useOutbox } from "../../store/hooks.js";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Button } from "../../components/Button.js";
 import { PhotoViewer } from "../../components/photos/PhotoViewer.js";
 import { StationPhoto } from "../../components/photos/StationPhoto.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { useAbilities } from "../../store/hooks.js";
 import { radius, themedStyles } from "../../theme/index.js";
 

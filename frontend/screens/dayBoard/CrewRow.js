@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { SyncMark } from "../../components/SyncMark.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt.js";
 import { space, themedStyles, TOUCH_TARGET, useIsRoomy, useRoomFor } from "../../theme/index.js";
 import { timeRange } from "../../utils/dates.js";

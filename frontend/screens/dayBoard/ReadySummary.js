@@ -4,7 +4,7 @@ import { Icon } from "../../components/Icon.js";
 import { IconTile } from "../../components/IconTile.js";
 import { Column, Row } from "../../components/Layout.js";
 import { Panel } from "../../components/Panel.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt.js";
 import { useAbilities } from "../../store/hooks.js";
 import { radius, space, themedStyles, TOUCH_TARGET, useIsRoomy } from "../../theme/index.js";

@@ -9,7 +9,7 @@ import { RecordList } from "../../components/RecordList.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { StatusChip } from "../../components/StatusChip.js";
 import { TopPage } from "../../components/TopPage.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt.js";
 import { useAbilities, useRecords } from "../../store/hooks.js";
 import { radius, space, TOUCH_TARGET, useIsRoomy } from "../../theme/index.js";

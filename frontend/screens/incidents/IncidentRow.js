@@ -4,7 +4,7 @@ import { Icon } from "../../components/Icon.js";
 import { Column, Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { StatusChip } from "../../components/StatusChip.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt.js";
 import { space } from "../../theme/index.js";
 import { dateAndTime } from "../../utils/dates.js";

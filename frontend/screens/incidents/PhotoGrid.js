@@ -4,7 +4,7 @@ import { IconButton } from "../../components/IconButton.js";
 import { Column, Row } from "../../components/Layout.js";
 import { PhotoViewer } from "../../components/photos/PhotoViewer.js";
 import { StationPhoto } from "../../components/photos/StationPhoto.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { radius, themedStyles } from "../../theme/index.js";
 
 // Thumbnails that open the viewer. `photos` is a list of { url } or { photoId }.

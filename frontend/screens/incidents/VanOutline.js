@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Icon } from "../../components/Icon.js";
 import { Column } from "../../components/Layout.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt.js";
 import { radius, themedStyles, usePalette } from "../../theme/index.js";
 import { AREA_NAMES, areaList } from "./incidentWords.js";

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { dayName } from "../../../rules/dates.js";
 import { Icon } from "../../components/Icon.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt.js";
 import { radius, space, themedStyles, TOUCH_TARGET } from "../../theme/index.js";
 import { useTints } from "../../theme/tints.js";

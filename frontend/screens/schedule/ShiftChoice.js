@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon.js";
-import { Touchable } from "../../components/Touchable.js";
+import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt.js";
 import { radius, space, useRoomFor } from "../../theme/index.js";
 import { useTints } from "../../theme/tints.js";
