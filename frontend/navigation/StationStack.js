@@ -84,7 +84,7 @@ export function StationStack() {
 	const { top, inner } = useContext(MenuContext);
 	const hasMenu = top.length > 0;
 
-	const screenOptions = ({ navigation, route }) => ({
+	const screenOptions = ({ navigation }) => ({
 		headerShown: hasMenu,
 		headerTintColor: colors.text,
 		headerTitleStyle: {
@@ -93,13 +93,6 @@ export function StationStack() {
 			fontWeight: type.heading.fontWeight,
 		},
 		headerBackButtonDisplayMode: "minimal",
-		// Under an opaque screen the library discards the menu screens' layout. They hide themselves.
-		...(isWeb &&
-			hasMenu &&
-			navigation.getState().routes[1]?.key === route.key && {
-				presentation: "transparentModal",
-				contentStyle: { backgroundColor: colors.page },
-			}),
 		// The library's own back link is smaller than a touch target in a browser.
 		...(isWeb && {
 			// A long title gives way to the buttons beside it.

@@ -8,7 +8,6 @@ import { radius, space, themedStyles, useIsWide } from "../theme/index.js";
 import { MenuContext } from "./MenuContext.js";
 import { MenuLink, useMenuBadge } from "./MenuLink.js";
 import { HUB_ROUTE } from "./screenPlan.js";
-import { useHiddenStyle } from "./useHiddenStyle.js";
 
 function Tab({ screen, current, navigation }) {
 	const styles = useStyles();
@@ -38,7 +37,6 @@ export function TabBar({ state, navigation }) {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
 	const { tabs } = useContext(MenuContext);
-	const hidden = useHiddenStyle();
 	if (useIsWide()) return null;
 
 	const shown = state.routes[state.index].name;
@@ -47,7 +45,7 @@ export function TabBar({ state, navigation }) {
 		<View
 			role="navigation"
 			aria-label="Main"
-			style={[styles.bar, { paddingBottom: insets.bottom }, hidden]}
+			style={[styles.bar, { paddingBottom: insets.bottom }]}
 		>
 			{tabs.map((screen) => (
 				<Tab
