@@ -2,7 +2,7 @@ import { button, field, heading } from "./support/access.js";
 import { PASSWORD } from "../backend/testing/stationBuilder.js";
 import { crewRow, storedVans } from "./support/board.js";
 import { eve, expectRollCall, SHIFT_DAY } from "./support/driverDay.js";
-import { expect, test } from "./support/fixtures.js";
+import { expect, PHONE, test } from "./support/fixtures.js";
 
 test.use({ startTime: eve("18:00") });
 
@@ -69,4 +69,45 @@ test("tomorrow's roll call and vans can be run by keyboard alone", async ({
 			.poll(() => storedVans(station, SHIFT_DAY))
 			.toEqual({ [reserve.id]: "V1", [cy.id]: "V2", [ana.employeeId]: "V3" });
 	});
+});
+
+test("Tab never reaches a screen or the tab bar behind the one on show", async ({
+	station,
+	openDevice,
+}) => {
+	const ana = await station.addEmployee("Ana Diaz");
+	await station.schedule(SHIFT_DAY, ana);
+	await station.assign(SHIFT_DAY, ana, await station.addVan("V1"));
+	const phone = await openDevice({ as: station.owner, width: PHONE, path: "/app/roll-call" });
+	await expect(crewRow(phone, "Ana Diaz")).toBeVisible();
+	await phone.getByRole("link", { name: "Vans", exact: true }).click();
+	await button(phone, "Log an incident on V1").click();
+	await expect(button(phone, "Save incident")).toBeVisible();
+
+	for (let tabs = 0; tabs < MOST_TABS; tabs += 1) {
+		await phone.keyboard.press("Tab");
+		await expect(phone.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+	}
+	await use(button(phone, "Back"));
+	await use(phone.getByRole("link", { name: "Roll Call", exact: true }));
+	await expect(heading(phone, "Roll Call")).toBeVisible();
+});
+
+test("a sheet that opens on a text box gives the focus back when it closes", async ({
+	station,
+	openDevice,
+}) => {
+	const van = await station.addVan("V1");
+	const { id } = await station.owner.create("/incidents", {
+		vehicleId: van.id,
+		type: "damage",
+		severity: "low",
+		description: "Dent",
+		occurredAt: eve("17:00"),
+	});
+	const desk = await openDevice({ as: station.owner, path: `/app/incidents/${id}` });
+	await use(button(desk, "Add note"));
+	await expect(field(desk, "Note")).toBeFocused();
+	await desk.keyboard.press("Escape");
+	await expect(button(desk, "Add note")).toBeFocused();
 });

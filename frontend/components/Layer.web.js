@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { flushSync } from "react-dom";
 import { Modal } from "react-native";
 
@@ -15,6 +15,10 @@ export function Layer(props) {
 		if (!isShown || dialog.current.contains(document.activeElement)) return;
 		dialog.current.querySelector('[tabindex="0"]')?.focus();
 	}, [isShown]);
+
+	// The Modal looks for its opener too late, once a text box inside has taken the focus.
+	const [opener] = useState(() => document.activeElement);
+	useEffect(() => () => opener?.focus(), [opener]);
 
 	return <Modal ref={dialog} onShow={showNow} {...props} />;
 }
