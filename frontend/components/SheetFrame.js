@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { useEffect, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, space, themedStyles, useIsWide } from "../theme/index.js";
@@ -13,7 +13,12 @@ import { Txt } from "./Txt.js";
 
 // Its height is fixed, so the sheet can start to rise a frame before its list is ready.
 function TallBody({ children }) {
-	const isReady = useDeferredValue(true, false);
+	const [isReady, setIsReady] = useState(false);
+	// Not a transition, whose slices would each wait for a frame of the rise.
+	useEffect(() => {
+		const frame = requestAnimationFrame(() => setIsReady(true));
+		return () => cancelAnimationFrame(frame);
+	}, []);
 	return <Column grow>{isReady && children}</Column>;
 }
 

@@ -1,4 +1,4 @@
-import { useContext } from "react";
+import { memo, useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toasts from "react-native-toast-notifications";
 import { ToastsContext } from "../context/NotifyContext.js";
@@ -10,7 +10,7 @@ const renderToast = ({ message, data, onHide }) => (
 	<ToastBody message={message} {...data} onHide={onHide} />
 );
 
-export function ToastOutlet() {
+export const ToastOutlet = memo(function ToastOutlet() {
 	const { showIn, ...outlets } = useContext(ToastsContext);
 	const insets = useSafeAreaInsets();
 	if (!useIsTopOutlet(outlets)) return null;
@@ -23,4 +23,4 @@ export function ToastOutlet() {
 			renderToast={renderToast}
 		/>
 	);
-}
+});
