@@ -1,9 +1,8 @@
 import { useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
-import { Button } from "../../components/Button.js";
+import { ActionButton } from "../../components/ActionButton.js";
 import { EmptyState } from "../../components/EmptyState.js";
-import { IconButton } from "../../components/IconButton.js";
 import { Column, Row } from "../../components/Layout.js";
 import { Notice } from "../../components/Notice.js";
 import { SearchBox } from "../../components/SearchBox.js";
@@ -20,10 +19,6 @@ import { useWeekCopy } from "./useWeekCopy.js";
 import { WeekGrid } from "./WeekGrid.js";
 import { MissingDaysNotice, WeekPicker } from "./WeekPicker.js";
 import { selectPeople } from "./weekTable.js";
-
-function PageAction(props) {
-	return useIsWide() ? <Button small variant="outlined" {...props} /> : <IconButton {...props} />;
-}
 
 function EditableGrid({ quickType, ...grid }) {
 	const { openCell, pressCell, choose, close } = useCellEditing(quickType);
@@ -92,8 +87,8 @@ export function ScheduleScreen({ route, navigation }) {
 			scroll={false}
 			action={
 				<>
-					<PageAction icon="copy-outline" label="Copy previous week" {...copy} />
-					<PageAction
+					<ActionButton icon="copy-outline" label="Copy previous week" {...copy} />
+					<ActionButton
 						icon="options-outline"
 						label="Shift types"
 						onPress={() => navigation.navigate("ShiftTypes")}
