@@ -21,7 +21,7 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 );
 
 // Libraries log on every render, which would bury real warnings: the toasts use a
-// deprecated view, and the tab navigator and lists set state from timers of their own.
+// deprecated view, and they, the tab navigator and lists set state from timers of their own.
 function dropLogsAbout(level, subject) {
 	const log = console[level];
 	console[level] = (...parts) => {
@@ -30,7 +30,7 @@ function dropLogsAbout(level, subject) {
 }
 
 dropLogsAbout("warn", /^SafeAreaView has been deprecated/);
-dropLogsAbout("error", /^(BottomTabView|VirtualizedList)$/);
+dropLogsAbout("error", /^(BottomTabView|ToastContainer|VirtualizedList)$/);
 
 const clients = new Set();
 
