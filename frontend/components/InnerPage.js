@@ -1,10 +1,8 @@
 import { HeaderHeightContext } from "@react-navigation/elements";
 import { useNavigation } from "@react-navigation/native";
 import { useContext, useLayoutEffect } from "react";
-import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "../theme/index.js";
-import { isWeb } from "../utils/platform.js";
 import { SyncSpinner } from "./ConnectionStatus.js";
 import { Row } from "./Layout.js";
 import { PageBody } from "./PageBody.js";
@@ -18,7 +16,7 @@ export function InnerPage({ title, action, width = "narrow", ...rest }) {
 		navigation.setOptions({
 			...(title && { title }),
 			headerRight: () => (
-				<Row style={isWeb && styles.webActions}>
+				<Row>
 					<SyncSpinner />
 					{action}
 				</Row>
@@ -35,5 +33,3 @@ export function InnerPage({ title, action, width = "narrow", ...rest }) {
 		/>
 	);
 }
-
-const styles = StyleSheet.create({ webActions: { paddingRight: space.lg } });

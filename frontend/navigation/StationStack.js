@@ -3,9 +3,9 @@ import { StackActions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useContext, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { IconButton } from "../components/IconButton.js";
-import { space, type, useIsWide, usePalette } from "../theme/index.js";
+import { type, useIsWide, usePalette } from "../theme/index.js";
 import { isWeb } from "../utils/platform.js";
+import { BrowserHeader } from "./BrowserHeader.js";
 import { MenuContext } from "./MenuContext.js";
 import { ScreenHost } from "./ScreenHost.js";
 import { MENU_ROUTE } from "./screenPlan.js";
@@ -84,31 +84,13 @@ export function StationStack() {
 	const { top, inner } = useContext(MenuContext);
 	const hasMenu = top.length > 0;
 
-	const screenOptions = ({ navigation }) => ({
+	const screenOptions = {
 		headerShown: hasMenu,
 		headerTintColor: colors.text,
-		headerTitleStyle: {
-			...(isWeb && { fontFamily: "System" }),
-			fontSize: type.heading.fontSize,
-			fontWeight: type.heading.fontWeight,
-		},
+		headerTitleStyle: { fontSize: type.heading.fontSize, fontWeight: type.heading.fontWeight },
 		headerBackButtonDisplayMode: "minimal",
-		// The library's own back link is smaller than a touch target in a browser.
-		...(isWeb && {
-			// A long title gives way to the buttons beside it.
-			headerTitleContainerStyle: { flexShrink: 1 },
-			headerRightContainerStyle: { flexBasis: "auto" },
-			headerLeft: () => (
-				<IconButton
-					icon="arrow-back"
-					label="Back"
-					variant="quiet"
-					style={styles.back}
-					onPress={navigation.goBack}
-				/>
-			),
-		}),
-	});
+		...(isWeb && { header: (props) => <BrowserHeader {...props} /> }),
+	};
 
 	return (
 		<Stack.Navigator
@@ -127,5 +109,4 @@ export function StationStack() {
 const styles = StyleSheet.create({
 	shell: { flex: 1, flexDirection: "row" },
 	main: { flex: 1 },
-	back: { marginLeft: space.sm },
 });
