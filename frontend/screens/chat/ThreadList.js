@@ -70,5 +70,12 @@ export function ThreadList({ currentId, onOpen }) {
 		);
 	}
 
-	return <RecordList data={listed} renderRow={renderRow} onRefresh={() => client.refresh()} />;
+	return (
+		<RecordList
+			windowSize={3}
+			data={listed}
+			renderRow={renderRow}
+			onRefresh={() => client.refresh()}
+		/>
+	);
 }
