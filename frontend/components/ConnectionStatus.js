@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { memo, useDeferredValue } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useClient, useConnection, useUnsentCount } from "../store/hooks.js";
+import { selectUnsent } from "../store/selectors.js";
 import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../theme/index.js";
 import { plural } from "../utils/words.js";
 import { Icon } from "./Icon.js";
@@ -20,7 +21,21 @@ export function SyncSpinner() {
 	return syncing ? <ActivityIndicator aria-label="Syncing" size={14} color={colors.quiet} /> : null;
 }
 
-const Status = memo(function Status({ caption, waiting }) {
+// What was tapped changes first, and the count follows. A selector would render every mounted
+// screen's line in the tap's own task.
+function useWaitingCount() {
+	const { store } = useClient();
+	const [count, setCount] = useState(() => selectUnsent(store.getState()).waiting);
+	useEffect(() => {
+		const follow = () => startTransition(() => setCount(selectUnsent(store.getState()).waiting));
+		follow();
+		return store.subscribe(follow);
+	}, [store]);
+	return count;
+}
+
+export function StatusLine({ caption }) {
+	const waiting = useWaitingCount();
 	const styles = useStyles();
 	const navigation = useNavigation();
 	const { live, syncing } = useConnection();
@@ -44,11 +59,6 @@ const Status = memo(function Status({ caption, waiting }) {
 			)}
 		</Row>
 	);
-});
-
-export function StatusLine({ caption }) {
-	// What was tapped changes first, and the count follows.
-	return <Status caption={caption} waiting={useDeferredValue(useUnsentCount("waiting"))} />;
 }
 
 function UnsavedWarning({ count }) {

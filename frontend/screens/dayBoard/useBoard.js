@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { useCallback } from "react";
+import { useMemo } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 import { selectOrganisation, selectToday, selectView } from "../../store/selectors.js";
 import { useIsHeld, useOlder } from "../../store/useOlder.js";
@@ -54,8 +54,12 @@ const always = () => true;
 
 // A screen that lies behind another stays mounted; its board stands still until it is back.
 export function useBoard(date) {
-	const select = useCallback((state) => selectBoard(state, date), [date]);
-	return useSelector(select, useIsFocused() ? Object.is : always);
+	const isFocused = useIsFocused();
+	const select = useMemo(() => {
+		const current = (state) => selectBoard(state, date);
+		return isFocused ? current : lruMemoize(current, always);
+	}, [date, isFocused]);
+	return useSelector(select);
 }
 
 function useDayRecords(kind, path, query, date) {
